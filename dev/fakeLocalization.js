@@ -1,0 +1,24 @@
+export function createFakeLocalization({ regionCode, languageCodes }) {
+    const isUnitedStates = regionCode === 'US';
+    let reloadCount = 0;
+
+    return {
+        syncMethods: {
+            getDeviceLocale: () => ({
+                languageCodes: [...languageCodes],
+                regionCode,
+                uses24HourClock: !isUnitedStates,
+                usesMetricSystem: !isUnitedStates,
+                firstWeekday: isUnitedStates ? 0 : 1,
+            }),
+            getPhoneRegion: () => regionCode,
+        },
+        service: {
+            // The caller owns the rendered tree, so it performs the restart with killApp and launchApp.
+            reloadApp() {
+                reloadCount += 1;
+            },
+        },
+        controls: { getReloadCount: () => reloadCount },
+    };
+}
