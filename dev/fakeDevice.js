@@ -109,9 +109,11 @@ export function createFakeDevice({
 
     function wrapEvent(applyEvent) {
         return async (...args) => {
-            const result = await applyEvent(...args);
+            const result = applyEvent(...args);
             notifyListeners();
+            await result;
             await appProcess.waitUntilIdle();
+            notifyListeners();
             return result;
         };
     }

@@ -1,20 +1,10 @@
+import { PERMISSION_NAMES } from '../helpers/availability';
 import { FakeDeviceError } from './FakeDeviceError';
 
-export const PERMISSION_NAMES = [
-    'notifications',
-    'exactAlarms',
-    'batteryExemption',
-    'locationServices',
-    'foregroundLocation',
-    'preciseLocation',
-    'backgroundLocation',
-    'contacts',
-    'callSms',
-    'calendar',
-];
 export const FIXED_IOS_STATUS = { exactAlarms: true, batteryExemption: true, contacts: false, callSms: false };
 
 const PERMISSION_STATES = ['granted', 'undetermined', 'blocked'];
+const NAMES_WITHOUT_PROMPT = ['exactAlarms', 'batteryExemption', 'locationServices'];
 const FOREGROUND_LOCATION_DEPENDENTS = ['preciseLocation', 'backgroundLocation'];
 
 function assertOneOf(parameterName, value, allowedValues) {
@@ -57,7 +47,8 @@ export function createFakePermissions({ state, isAndroid }) {
         if (isGranted(name)) {
             return 'granted';
         }
-        if (isFixed(name) || lacksPrerequisite(name) || state.permissions[name] === 'blocked') {
+        const hasPrompt = !isFixed(name) && !NAMES_WITHOUT_PROMPT.includes(name);
+        if (!hasPrompt || lacksPrerequisite(name) || state.permissions[name] === 'blocked') {
             return 'blocked';
         }
         const result = showPrompt(name);

@@ -17,6 +17,13 @@ export function createFakeProcess({ state, startApp }) {
         }
     }
 
+    // The next run clears reconciliationError, so reading it only when the app is idle would miss some errors.
+    function recordReconciliationError({ reconciliationError }, previousState) {
+        if (reconciliationError !== previousState.reconciliationError) {
+            recordError(reconciliationError);
+        }
+    }
+
     function runHandler(handler, payload) {
         const promise = Promise.resolve(handler(payload))
             .catch(recordError)
@@ -44,6 +51,7 @@ export function createFakeProcess({ state, startApp }) {
         current = instance;
         lastStartedApp = startApp(instance);
         instance.store = lastStartedApp.store;
+        instance.store.subscribe(recordReconciliationError);
         startListeners.forEach((listener) => listener());
     }
 
@@ -90,7 +98,6 @@ export function createFakeProcess({ state, startApp }) {
 
     function kill() {
         if (current !== null) {
-            recordError(current.store?.getState().reconciliationError);
             current.isAlive = false;
             current = null;
             killListeners.forEach((listener) => listener());
@@ -103,7 +110,6 @@ export function createFakeProcess({ state, startApp }) {
             await current?.store.getState().waitUntilIdle();
         } while (pendingHandlers.size > 0);
 
-        recordError(current?.store.getState().reconciliationError);
         if (unexpectedErrors.length > 0) {
             throw unexpectedErrors.splice(0)[0];
         }

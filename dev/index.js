@@ -1,14 +1,17 @@
+import './browserPolyfills';
 import { registerRootComponent } from 'expo';
-import App from '../App';
-import FakeDateTimePicker from './FakeDateTimePicker';
-import { createFakeDevice } from './fakeDevice';
-import FakeMapView from './FakeMapView';
+import { createRoot } from 'react-dom/client';
+import AppWindow from './simulator/AppWindow';
+import { createSimulator } from './simulator/createSimulator';
+import Simulator from './simulator/Simulator';
 
-const device = createFakeDevice({
-    extendServices: (services) => ({ ...services, MapView: FakeMapView, DateTimePicker: FakeDateTimePicker }),
-});
-device.setPosition({ lat: 51.5083, lng: -0.1311 });
-device.launchApp();
-window.simulator = { device, getStore: () => device.getLastStartedApp().store };
+const simulator = createSimulator();
+window.simulator = simulator;
+simulator.startDevice();
 
-registerRootComponent(() => <App {...device.getLastStartedApp()} />);
+registerRootComponent(() => <AppWindow device={simulator.device} />);
+
+// The app's root element is the simulated screen, so the frame and the panel need a root of their own.
+const simulatorElement = document.body.appendChild(document.createElement('div'));
+simulatorElement.id = 'simulator';
+createRoot(simulatorElement).render(<Simulator simulator={simulator} />);
