@@ -1,0 +1,3 @@
+export function createCodedError(code) {
+    return Object.assign(new Error(`Native call failed with ${code}`), { code });
+}

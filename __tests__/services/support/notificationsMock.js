@@ -1,0 +1,20 @@
+export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date', DAILY: 'daily', WEEKLY: 'weekly', MONTHLY: 'monthly' };
+
+export const addNotificationReceivedListener = jest.fn();
+export const addNotificationResponseReceivedListener = jest.fn();
+export const cancelScheduledNotificationAsync = jest.fn();
+export const clearLastNotificationResponse = jest.fn();
+export const dismissNotificationAsync = jest.fn();
+export const getAllScheduledNotificationsAsync = jest.fn();
+export const getLastNotificationResponse = jest.fn();
+export const getNotificationChannelAsync = jest.fn();
+export const getPermissionsAsync = jest.fn();
+export const getPresentedNotificationsAsync = jest.fn();
+export const registerTaskAsync = jest.fn();
+export const requestPermissionsAsync = jest.fn();
+export const scheduleNotificationAsync = jest.fn();
+export const setNotificationCategoryAsync = jest.fn();
+export const setNotificationChannelAsync = jest.fn();
+export const setNotificationHandler = jest.fn();
