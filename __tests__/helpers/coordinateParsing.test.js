@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseCoordinates } from '../../helpers/coordinateParsing';
 
 const WARSAW = { lat: 52.23, lng: 21.01 };
