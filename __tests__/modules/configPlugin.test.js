@@ -1,0 +1,42 @@
+/** @jest-environment node */
+import withContextEvents from '../../modules/context-events/plugin';
+
+function buildManifest() {
+    return {
+        'uses-permission': [{ $: { 'android:name': 'android.permission.INTERNET' } }],
+        application: [
+            { $: { 'android:name': '.MainApplication' }, receiver: [{ $: { 'android:name': '.OtherReceiver' } }] },
+        ],
+    };
+}
+
+async function applyPlugin(manifest, options) {
+    const { mods } = withContextEvents({ name: 'Thereupon', slug: 'thereupon' }, options);
+    const { modResults } = await mods.android.manifest({ mods, modRequest: {}, modResults: { manifest } });
+    return modResults.manifest;
+}
+
+describe('context-events config plugin', () => {
+    test('accepts SMS broadcasts only from the system', async () => {
+        const manifest = await applyPlugin(buildManifest());
+
+        const receiver = manifest.application[0].receiver.find(({ $ }) => $['android:name'].endsWith('.SmsReceiver'));
+        expect(receiver.$['android:permission']).toBe('android.permission.BROADCAST_SMS');
+    });
+
+    test('adds no duplicates when prebuild runs twice', async () => {
+        const expectedManifest = await applyPlugin(buildManifest());
+
+        const manifest = await applyPlugin(await applyPlugin(buildManifest()));
+
+        expect(manifest).toEqual(expectedManifest);
+    });
+
+    test('removes only its own entries when a Google Play prebuild follows a default one', async () => {
+        const defaultManifest = await applyPlugin(buildManifest());
+
+        const manifest = await applyPlugin(defaultManifest, { isCallSmsEnabled: false });
+
+        expect(manifest).toEqual(buildManifest());
+    });
+});
