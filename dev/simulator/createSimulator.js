@@ -5,6 +5,7 @@ import FakeMapView from '../FakeMapView';
 import { loadSampleData, START_POSITION } from '../sampleData';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { addBundledPlaces } from './bundledPlaces';
 import { DEVICE_STORAGE_KEY, DIRECTION_STORAGE_KEY, options } from './options';
 
 const CLOCK_INTERVAL_MS = 1000;
@@ -14,6 +15,7 @@ function addBrowserServices(services) {
     return {
         ...services,
         backupFiles: browserFiles,
+        placeSearch: addBundledPlaces(services.placeSearch),
         localization: { ...services.localization, reloadApp: async () => window.location.reload() },
         MapView: options.hasMapToken ? FakeMapView : null,
         DateTimePicker: BrowserDateTimePicker,
