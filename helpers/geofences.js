@@ -1,0 +1,26 @@
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { getDistanceM } from './distance';
+
+export const MAX_MONITORED_REGIONS = 20;
+
+export function getRegionId({ lat, lng, radiusM }) {
+    return `${lat},${lng},${radiusM}`;
+}
+
+// Triggers with the same centre and radius share a region.
+export function getRegions(triggers) {
+    const regions = triggers.map(({ lat, lng, radiusM }) => ({
+        id: getRegionId({ lat, lng, radiusM }),
+        lat,
+        lng,
+        radiusM,
+    }));
+    return uniqBy(regions, 'id');
+}
+
+export function chooseMonitoredRegions(regions, position) {
+    const getBoundaryDistanceM = (region) => Math.abs(getDistanceM(position, region) - region.radiusM);
+    const rankedRegions = position ? sortBy(regions, getBoundaryDistanceM) : regions;
+    return rankedRegions.slice(0, MAX_MONITORED_REGIONS);
+}

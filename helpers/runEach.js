@@ -1,0 +1,14 @@
+// Runs the callback for every item in order, also after a failure, and then throws the first error.
+export async function runEach(items, callback) {
+    const errors = [];
+    for (const item of items) {
+        try {
+            await callback(item);
+        } catch (error) {
+            errors.push(error);
+        }
+    }
+    if (errors.length > 0) {
+        throw errors[0];
+    }
+}

@@ -1,0 +1,34 @@
+import { parseDigits } from 'libphonenumber-js/min';
+import { getSubjectName } from './labels';
+import { normalizeText } from './textNormalization';
+
+// An index holds normalised text, so that a keystroke only compares strings.
+
+export function createSearchIndex(records, getTexts) {
+    return records.map((record) => ({ record, text: normalizeText(getTexts(record).join(' ')) }));
+}
+
+// Every word of query must occur, in any order.
+export function searchIndex(index, query) {
+    const words = normalizeText(query).split(' ');
+    return index.filter(({ text }) => words.every((word) => text.includes(word))).map(({ record }) => record);
+}
+
+export function createTaskIndex(tasks, getTriggers) {
+    return createSearchIndex(tasks, (task) => [task.title, task.notes, ...getTriggers(task.id).map(getSubjectName)]);
+}
+
+export function createContactIndex(contacts, languageTag) {
+    const { compare } = new Intl.Collator(languageTag);
+    const sortedContacts = [...contacts].sort((first, second) => compare(first.displayName, second.displayName));
+    return createSearchIndex(sortedContacts, ({ displayName, phoneNumbers }) => [
+        displayName,
+        ...phoneNumbers.map((number) => parseDigits(number)),
+    ]);
+}
+
+// A typed number loses its spacing and its leading zeros, so "07700 900" finds "+44 7700 900123".
+export function searchContacts(index, query) {
+    const digits = /\p{L}/u.test(query) ? '' : parseDigits(query).replace(/^0+/, '');
+    return searchIndex(index, digits || query);
+}
