@@ -1,0 +1,101 @@
+import union from 'lodash/union';
+import { indexById, removeRecords } from '../helpers/records';
+import { createSerialQueue } from '../helpers/serialQueue';
+import { sortTasks } from '../helpers/taskOrder';
+import { COLLECTION_NAMES, getStorageKey, parseCollection, serializeCollection } from './collections';
+
+const ALWAYS_BACKED_UP = ['tasks', 'triggers'];
+
+// A kill between two writes can leave records whose task was never written, or is already deleted.
+function removeOrphans({ tasks, triggers, history }) {
+    const tasksById = indexById(tasks);
+    const isOrphan = ({ taskId }) => taskId !== null && !tasksById.has(taskId);
+    return { triggers: removeRecords(triggers, isOrphan), history: removeRecords(history, isOrphan) };
+}
+
+// No stored task may lack its triggers, so they are written before a new task and removed after a deleted one.
+function getWriteOrder(storedTasks = [], tasks) {
+    if (tasks.length >= storedTasks.length) {
+        return COLLECTION_NAMES;
+    }
+    const storedTasksById = indexById(storedTasks);
+    return tasks.every(({ id }) => storedTasksById.has(id)) ? union(['tasks'], COLLECTION_NAMES) : COLLECTION_NAMES;
+}
+
+export function createPersistence({ storage, clock }, set, get) {
+    const writeQueue = createSerialQueue();
+    const storedCollections = {};
+    const unloadedTexts = new Map();
+
+    async function backUpTexts(names) {
+        const timestamp = clock.getNow().toISOString();
+        for (const name of names) {
+            const text = unloadedTexts.get(name);
+            if (typeof text === 'string') {
+                await storage.setItem(`${getStorageKey(name)}.backup.${timestamp}`, text);
+            }
+        }
+    }
+
+    async function readCollections() {
+        const collections = {};
+        const statuses = {};
+        for (const name of COLLECTION_NAMES) {
+            unloadedTexts.set(name, await storage.getItem(getStorageKey(name)));
+            const { status, data } = parseCollection(name, unloadedTexts.get(name));
+            collections[name] = name === 'tasks' ? sortTasks(data) : data;
+            statuses[name] = status;
+        }
+        if (Object.values(statuses).includes('newerFormat')) {
+            return { loadStatus: 'newerFormat' };
+        }
+
+        const corruptNames = COLLECTION_NAMES.filter((name) => statuses[name] === 'corrupt');
+        const repairs = removeOrphans(collections);
+        if (corruptNames.length > 0) {
+            await backUpTexts(union(ALWAYS_BACKED_UP, corruptNames));
+            repairs.runtimeState = { ...collections.runtimeState, hasRecoveryNotice: true };
+        }
+        for (const name of COLLECTION_NAMES) {
+            storedCollections[name] = statuses[name] === 'valid' ? collections[name] : undefined;
+        }
+        unloadedTexts.clear();
+        return { ...collections, ...repairs, loadStatus: 'ready' };
+    }
+
+    async function loadCollections() {
+        set(await readCollections().catch((loadError) => ({ loadStatus: 'failed', loadError })));
+    }
+
+    async function writeChangedCollections() {
+        const state = get();
+        if (state.loadStatus !== 'ready') {
+            return false;
+        }
+        try {
+            // After "Start over", whatever could be read is copied before it is overwritten.
+            await backUpTexts(COLLECTION_NAMES);
+            unloadedTexts.clear();
+            for (const name of getWriteOrder(storedCollections.tasks, state.tasks)) {
+                if (state[name] !== storedCollections[name]) {
+                    await storage.setItem(getStorageKey(name), serializeCollection(state[name]));
+                    storedCollections[name] = state[name];
+                }
+            }
+        } catch (saveError) {
+            set({ saveError });
+            return false;
+        }
+        if (state.saveError) {
+            set({ saveError: null });
+        }
+        return true;
+    }
+
+    // Resolves to whether the current state is now stored.
+    function persistChanges() {
+        return writeQueue.enqueue(writeChangedCollections);
+    }
+
+    return { loadCollections, persistChanges };
+}
