@@ -1,0 +1,18 @@
+import sortBy from 'lodash/sortBy';
+import { runEach } from '../helpers/runEach';
+import { selectTask } from '../store/selectors';
+
+// Keeps only the newest notification of each active task.
+export async function reconcilePresentedNotifications({ services: { notifier }, store }) {
+    const presentedNotifications = await notifier.getPresented();
+    const notifications = sortBy(
+        presentedNotifications.filter(({ taskId }) => taskId !== null),
+        'deliveredAt',
+    );
+    const newestIdsByTaskId = new Map(notifications.map(({ id, taskId }) => [taskId, id]));
+    const obsoleteNotifications = notifications.filter(
+        ({ id, taskId }) =>
+            id !== newestIdsByTaskId.get(taskId) || selectTask(store.getState(), taskId)?.status !== 'active',
+    );
+    await runEach(obsoleteNotifications, ({ id }) => notifier.dismiss(id));
+}

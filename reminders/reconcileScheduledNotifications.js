@@ -1,0 +1,99 @@
+import isMatch from 'lodash/isMatch';
+import { planRequests } from '../helpers/notificationPlan';
+import { indexById } from '../helpers/records';
+import { runEach } from '../helpers/runEach';
+import { selectLocale } from '../locales/locale';
+import { getTimeBody } from '../locales/notificationText';
+import { selectScheduledTriggers, selectSnoozedTasks, selectTask } from '../store/selectors';
+import { processElapsedOccurrences, readNotificationSnapshot } from './elapsedOccurrences';
+import { configureNotifier, sendReminders } from './sendReminders';
+
+function getExpectedRequests({ services, store }, now) {
+    const state = store.getState();
+    const locale = selectLocale(state);
+    const isIos = services.platform === 'ios';
+    const { requests, isTruncated } = planRequests({
+        triggers: selectScheduledTriggers(state),
+        snoozedTasks: selectSnoozedTasks(state),
+        canRepeat: isIos,
+        now,
+    });
+    return requests.map(({ id, taskId, fireAt, trigger, pattern }, index) => {
+        const dueAt = new Date(fireAt);
+        const timeBody = getTimeBody({ trigger, dueAt, shownAt: dueAt }, locale);
+        // Android wakes the app to schedule more requests. On iOS only the user can.
+        const needsLaunch = isIos && isTruncated && index === requests.length - 1;
+        const body = needsLaunch ? `${timeBody}\n${locale.t('notification.openApp')}` : timeBody;
+        const scheduleKey = pattern ? `${trigger.repeat} ${trigger.startLocalDateTime}` : fireAt;
+        return {
+            id,
+            dueAt,
+            pattern,
+            payload: { id, taskId, title: selectTask(state, taskId).title, body, scheduleKey },
+        };
+    });
+}
+
+function scheduleRequest(notifier, { id, dueAt, pattern, payload }) {
+    return pattern ? notifier.scheduleRepeating(id, pattern, payload) : notifier.schedule(id, dueAt, payload);
+}
+
+// iOS can deliver a dated request slightly before its time.
+function wasDeliveredEarly({ deliveredRequestIds }, { id, pattern }) {
+    return !pattern && deliveredRequestIds.has(id);
+}
+
+async function cancelObsoleteRequests(context, requests, pendingPayloadsById) {
+    const { permissions, patchRuntimeState, persistChanges } = context.store.getState();
+    const keptRequests = requests.filter(
+        (request) => pendingPayloadsById.has(request.id) || wasDeliveredEarly(context, request),
+    );
+    // Without permission the requests stay pending, in case it is granted while the app is closed, but prove nothing.
+    patchRuntimeState({
+        scheduledRequestIds: permissions.notifications ? keptRequests.map(({ id }) => id).sort() : [],
+    });
+
+    const requestsById = indexById(requests);
+    const obsoleteIds = [...pendingPayloadsById.keys()].filter((id) => !requestsById.has(id));
+    // A cancelled request that storage still lists would later count as delivered, so the write comes first.
+    if (obsoleteIds.length > 0) {
+        await persistChanges();
+        await runEach(obsoleteIds, (id) => context.services.notifier.cancel(id));
+    }
+}
+
+async function scheduleMissingRequests(context, requests, pendingPayloadsById) {
+    const { services, store } = context;
+    const { permissions, patchRuntimeState } = store.getState();
+    if (!permissions.notifications) {
+        return;
+    }
+    // Android lists a request even after a force-stop or a permission change has deleted its alarm.
+    const areAlarmsStale =
+        services.platform === 'android' && context.scheduledWithExactAlarms !== permissions.exactAlarms;
+    const missingRequests = requests
+        .filter(({ id, payload }) => areAlarmsStale || !isMatch(pendingPayloadsById.get(id), payload))
+        .filter((request) => !wasDeliveredEarly(context, request));
+
+    const scheduledIds = new Set(store.getState().runtimeState.scheduledRequestIds);
+    try {
+        await runEach(missingRequests, async (request) => {
+            await scheduleRequest(services.notifier, request);
+            scheduledIds.add(request.id);
+        });
+        context.scheduledWithExactAlarms = permissions.exactAlarms;
+    } finally {
+        patchRuntimeState({ scheduledRequestIds: [...scheduledIds].sort() });
+    }
+}
+
+// One snapshot serves all steps, so every occurrence is either processed as elapsed or planned as upcoming.
+export async function reconcileScheduledNotifications(context) {
+    const snapshot = await readNotificationSnapshot(context);
+    processElapsedOccurrences(context, snapshot);
+
+    const requests = getExpectedRequests(context, snapshot.now);
+    const pendingPayloadsById = indexById(snapshot.pendingPayloads);
+    const steps = [configureNotifier, sendReminders, cancelObsoleteRequests, scheduleMissingRequests];
+    await runEach(steps, (runStep) => runStep(context, requests, pendingPayloadsById));
+}

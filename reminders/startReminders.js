@@ -1,0 +1,79 @@
+import { createSerialQueue } from '../helpers/serialQueue';
+import { createAppStore } from '../store/createAppStore';
+import { refreshDeviceState } from './deviceState';
+import { handleNotificationAction } from './handleNotificationAction';
+import { handleRegionReport } from './handleRegionReport';
+import { reconcile, runSteps } from './reconcile';
+import { enqueueTestReminder } from './sendReminders';
+
+// Creates the store and connects it to the OS. The OS calls this with no UI when it starts the app for an event.
+export function startReminders(services) {
+    const { eventQueue, lifecycle, locationProvider, notifier } = services;
+    const jobQueue = createSerialQueue();
+    const store = createAppStore(services, handleCommit);
+    const context = {
+        services,
+        store,
+        // State of this process only.
+        deliveredRequestIds: new Set(),
+        configuredLanguage: null,
+        scheduledWithExactAlarms: null,
+        isRegionRegistrationStale: false,
+    };
+    let queuedReconciliation = null;
+
+    // Requests that arrive before the queued run starts share it.
+    function requestReconciliation() {
+        queuedReconciliation ??= jobQueue.enqueue(() => {
+            queuedReconciliation = null;
+            return reconcile(context);
+        });
+        return queuedReconciliation;
+    }
+
+    // Reconciliation is queued when the job ends, so events that are already waiting run before it.
+    async function runThenReconcile(job) {
+        let reconciliation;
+        await jobQueue.enqueue(async () => {
+            await job();
+            reconciliation = requestReconciliation();
+        });
+        await reconciliation;
+    }
+
+    function runHandler(handler, event) {
+        return runThenReconcile(() => runSteps(context, [refreshDeviceState, () => handler(context, event)]));
+    }
+
+    async function handleCommit(pendingWrite) {
+        await runThenReconcile(() => pendingWrite);
+        await jobQueue.waitUntilIdle();
+    }
+
+    function handleForeground() {
+        context.isRegionRegistrationStale = true;
+        return requestReconciliation();
+    }
+
+    function handleDelivery(requestId) {
+        context.deliveredRequestIds.add(requestId);
+        return requestReconciliation();
+    }
+
+    store.setState({
+        requestReconciliation,
+        refreshDeviceState: () => refreshDeviceState(context),
+        sendTestReminder: () => runHandler(enqueueTestReminder),
+        waitUntilIdle: jobQueue.waitUntilIdle,
+    });
+    runThenReconcile(store.getState().loadCollections);
+
+    notifier.onAction((response) => runHandler(handleNotificationAction, response));
+    notifier.onDelivery(handleDelivery);
+    locationProvider.onRegionReport((report) => runHandler(handleRegionReport, report));
+    locationProvider.onPositionChange(requestReconciliation);
+    eventQueue.onEvents(requestReconciliation);
+    lifecycle.onForeground(handleForeground);
+
+    return store;
+}
