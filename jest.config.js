@@ -2,6 +2,9 @@ process.env.TZ = 'Europe/Warsaw';
 
 const LOGIC_TEST_PATTERN = '/__tests__/(dev|helpers|locales|properties|reminders|store)/';
 
+// Jest matches chrono-node's "./*/*" export before "./*" and resolves a path that does not exist. Metro does not.
+const moduleNameMapper = { '^chrono-node/(\\w+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1' };
+
 function createPlatformProject(platform) {
     const [packagePattern, ...otherPatterns] = require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns;
     return {
@@ -10,6 +13,7 @@ function createPlatformProject(platform) {
         testMatch: ['<rootDir>/__tests__/**/*.test.js'],
         testPathIgnorePatterns: [LOGIC_TEST_PATTERN],
         resolver: '<rootDir>/__tests__/support/resolver.js',
+        moduleNameMapper,
         setupFiles: ['react-native-gesture-handler/jestSetup.js'],
         transformIgnorePatterns: [packagePattern.replace('(?!(', '(?!(@gorhom|@rnmapbox|'), ...otherPatterns],
     };
@@ -21,6 +25,7 @@ module.exports = {
         {
             displayName: 'logic',
             testEnvironment: '<rootDir>/__tests__/support/timeZoneEnvironment.js',
+            moduleNameMapper,
             testRegex: `${LOGIC_TEST_PATTERN}.*\\.test\\.js$`,
         },
         createPlatformProject('ios'),
