@@ -1,0 +1,13 @@
+import { Component } from 'react';
+
+export default class ErrorBoundary extends Component {
+    state = { hasError: false };
+
+    static getDerivedStateFromError() {
+        return { hasError: true };
+    }
+
+    render() {
+        return this.state.hasError ? this.props.fallback : this.props.children;
+    }
+}

@@ -1,0 +1,67 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../hooks/appContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { MAX_CONTENT_WIDTH } from '../tailwind';
+import AppText from './AppText';
+import SheetBackdrop from './SheetBackdrop';
+import SheetBackground from './SheetBackground';
+
+const ANIMATION_CONFIG = { duration: 250 };
+
+// The sheet is open while it is mounted.
+export default function Sheet({ title, onClose, children }) {
+    const { tw } = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width } = useWindowDimensions();
+    const sheetRef = useRef(null);
+
+    useEffect(() => {
+        Keyboard.dismiss();
+        sheetRef.current.present();
+    }, []);
+    useBackHandler(onClose);
+    useAnnouncement(title);
+
+    // The library also reports the end of the closing animation that follows an unmount.
+    function handleDismiss() {
+        if (sheetRef.current) {
+            onClose();
+        }
+    }
+
+    return (
+        <BottomSheetModal
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            stackBehavior="push"
+            topInset={insets.top + 12}
+            animationConfigs={ANIMATION_CONFIG}
+            backdropComponent={SheetBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={null}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+            onDismiss={handleDismiss}
+        >
+            <BottomSheetScrollView>
+                <View
+                    role="dialog"
+                    aria-label={title}
+                    aria-modal
+                    style={[tw`gap-4 px-4 pt-7`, { paddingBottom: insets.bottom + 16 }]}
+                    onAccessibilityEscape={onClose}
+                >
+                    <AppText role="heading" variant="heading" numberOfLines={2} style={tw`px-1`}>
+                        {title}
+                    </AppText>
+                    {children}
+                </View>
+            </BottomSheetScrollView>
+        </BottomSheetModal>
+    );
+}
