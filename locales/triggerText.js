@@ -1,5 +1,6 @@
 import { CONTACT_EVENTS, WEEKDAYS } from '../helpers/constants';
 import { getSubjectName, joinDetails } from '../helpers/labels';
+import { parseLocalDateTime, SHORTEST_MONTH_LENGTH } from '../helpers/recurrence';
 import { getNextFireDate } from '../helpers/timeTriggers';
 import { createDateAtMinute, sortWeekdays } from '../helpers/timeWindows';
 
@@ -60,4 +61,16 @@ export function getTriggerDetails(trigger, locale, now) {
         getConditionText(trigger, locale, now),
         trigger.timeWindow && getTimeWindowText(trigger.timeWindow, locale),
     ]);
+}
+
+export function getScheduleText({ fireAt, repeat, startLocalDateTime }, locale, now) {
+    const date = new Date(fireAt);
+    const { day } = parseLocalDateTime(startLocalDateTime);
+    const key = repeat === 'monthly' && day > SHORTEST_MONTH_LENGTH ? 'monthEnd' : repeat;
+    return locale.t(`time.summary.${key}`, {
+        day,
+        weekday: locale.formatLongWeekday(date),
+        time: locale.formatTime(date),
+        dateTime: locale.formatDateTime(date, now),
+    });
 }

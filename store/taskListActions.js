@@ -42,6 +42,13 @@ export function createTaskListActions({ services: { clock }, set, get, commit })
         }
     }
 
+    // offset counts tasks with the same status.
+    async function moveTaskByOffset(taskId, offset) {
+        const task = selectTask(get(), taskId);
+        const visibleTasks = selectTasksByStatus(get(), task.status);
+        await moveTask(taskId, visibleTasks[visibleTasks.indexOf(task) + offset]?.id);
+    }
+
     async function removeTasks(removedTasks) {
         if (removedTasks.length === 0) {
             return;
@@ -90,6 +97,7 @@ export function createTaskListActions({ services: { clock }, set, get, commit })
         restoreTask,
         snoozeTask,
         moveTask,
+        moveTaskByOffset,
         removeTask: (taskId) => removeTasks(get().tasks.filter(({ id }) => id === taskId)),
         clearCompletedTasks: () => removeTasks(selectTasksByStatus(get(), 'completed')),
         undoLastChange,

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
+import { getSupportedTriggerTypes } from '../../helpers/availability';
+import { useAppStore, useStyles } from '../../hooks/appContext';
+import { selectCapabilities } from '../../store/selectors';
+import Icon from '../Icon';
+import { TRIGGER_ICONS } from '../triggers/triggerIcons';
+
+const SIZE = 216;
+const CENTER = SIZE / 2;
+const RING_RADIUS = 92;
+
+// Spreads the tiles evenly around the ring, symmetric about its vertical axis.
+function getTileTransform(index, tileCount) {
+    const angle = ((2 * index - 1) * Math.PI) / tileCount;
+    return [{ translateX: RING_RADIUS * Math.sin(angle) }, { translateY: -RING_RADIUS * Math.cos(angle) }];
+}
+
+export default function TriggerIllustration() {
+    const { tw, colors } = useStyles();
+    const types = getSupportedTriggerTypes(useAppStore(selectCapabilities));
+
+    return (
+        <View aria-hidden style={[tw`items-center justify-center`, { width: SIZE, height: SIZE }]}>
+            <Svg width={SIZE} height={SIZE} style={tw`absolute`}>
+                <Circle
+                    cx={CENTER}
+                    cy={CENTER}
+                    r={RING_RADIUS}
+                    fill="none"
+                    stroke={colors.border}
+                    strokeWidth={2}
+                    strokeDasharray="6 6"
+                />
+            </Svg>
+            <View style={tw`h-22 w-22 items-center justify-center rounded-full bg-primaryMuted`}>
+                <Icon name="notifications" size={42} color="primary" />
+            </View>
+            {types.map((type, index) => (
+                <View
+                    key={type}
+                    style={[
+                        tw`absolute h-11 w-11 items-center justify-center rounded-field bg-${type}Muted`,
+                        { transform: getTileTransform(index, types.length) },
+                    ]}
+                >
+                    <Icon name={TRIGGER_ICONS[type]} size={22} color={type} />
+                </View>
+            ))}
+        </View>
+    );
+}

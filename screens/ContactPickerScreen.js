@@ -1,0 +1,18 @@
+import ContactEventsPanel from '../components/contact/ContactEventsPanel';
+import ContactList from '../components/contact/ContactList';
+import ScreenFrame from '../components/ScreenFrame';
+import StackHeader from '../components/StackHeader';
+import { useLocale } from '../hooks/appContext';
+import { useContactPicker } from '../hooks/useContactPicker';
+
+export default function ContactPickerScreen({ navigation, route }) {
+    const { t } = useLocale();
+    const picker = useContactPicker(route.params.trigger, navigation.goBack);
+    return (
+        <ScreenFrame hasBottomInset={!picker.isPanelVisible}>
+            <StackHeader title={t('trigger.names.contact')} onBack={navigation.goBack} />
+            <ContactList picker={picker} />
+            {picker.isPanelVisible && <ContactEventsPanel form={picker.form} />}
+        </ScreenFrame>
+    );
+}
