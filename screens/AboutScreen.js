@@ -11,8 +11,14 @@ import { useLocale, useServices, useStyles } from '../hooks/appContext';
 // The names of sources and licences are not translated.
 const CREDITS = [
     { key: 'towns', source: 'GeoNames · CC BY 4.0', url: 'https://www.geonames.org/about.html' },
+    {
+        key: 'wards',
+        source: 'Countries States Cities Database by dr5hn · ODbL 1.0',
+        url: 'https://github.com/dr5hn/countries-states-cities-database',
+    },
     { key: 'stations', source: 'Trainline EU stations · ODbL 1.0', url: 'https://github.com/trainline-eu/stations' },
     { key: 'airports', source: 'OurAirports', url: 'https://ourairports.com/data/' },
+    { key: 'placeList', source: 'ODbL 1.0', url: 'https://opendatacommons.org/licenses/odbl/1-0/' },
     { key: 'map', source: '© Mapbox · © OpenStreetMap', url: 'https://www.mapbox.com/about/maps/' },
 ];
 
