@@ -40,11 +40,11 @@ function createTriggerBadge(trigger, isCompleted, locale, now) {
     return { id: trigger.id, text, description, ...getBadgeAppearance(trigger, status, isCompleted) };
 }
 
-function createSnoozeBadge(snoozedUntil, { t, formatTime, formatDateTime }, now) {
+function createSnoozeBadge(snoozedUntil, { t, formatTime, formatDayAndTime }, now) {
     const date = new Date(snoozedUntil);
     const text = isSameDay(date, now)
         ? t('taskList.snoozedUntil', { time: formatTime(date) })
-        : joinDetails([t('taskList.snoozed'), formatDateTime(date, now)]);
+        : joinDetails([t('taskList.snoozed'), formatDayAndTime(date, now)]);
     return { id: 'snooze', text, description: text, icon: 'alarm', iconColor: 'time', textColor: 'textMuted' };
 }
 

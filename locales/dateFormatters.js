@@ -27,7 +27,7 @@ export function createDateFormatters(languageTag, uses24HourClock, t) {
         return date.getFullYear() === now.getFullYear() ? formatWeekdayMonthDay(date) : formatYearMonthDay(date);
     }
 
-    function formatDateTime(date, now) {
+    function formatDayAndTime(date, now) {
         const time = formatTime(date);
         const dayCount = differenceInCalendarDays(date, now);
         if (dayCount in RELATIVE_DAY_KEYS) {
@@ -54,7 +54,7 @@ export function createDateFormatters(languageTag, uses24HourClock, t) {
     return {
         formatTime,
         formatDate,
-        formatDateTime,
+        formatDayAndTime,
         formatTimeUntil,
         formatLongWeekday,
         getWeekdayName: (weekday) => formatShortWeekday(setDay(new Date(2027, 0, 15, 12), weekday)),

@@ -26,7 +26,7 @@ export function getTimeWindowText({ weekdays, startMinute, endMinute }, locale) 
 
 export function getTriggerName(trigger, locale, now) {
     return trigger.type === 'time'
-        ? locale.formatDateTime(getNextFireDate(trigger, now), now)
+        ? locale.formatDayAndTime(getNextFireDate(trigger, now), now)
         : locale.isolateText(getSubjectName(trigger));
 }
 
@@ -71,6 +71,6 @@ export function getScheduleText({ fireAt, repeat, startLocalDateTime }, locale, 
         day,
         weekday: locale.formatLongWeekday(date),
         time: locale.formatTime(date),
-        dateTime: locale.formatDateTime(date, now),
+        dateTime: locale.formatDayAndTime(date, now),
     });
 }

@@ -10,7 +10,7 @@ const OTHER_SOURCE_APPEARANCES = {
 };
 
 export default function HistoryRow({ entry: { taskId, source, outcome, occurredAt }, now }) {
-    const { t, formatDateTime } = useLocale();
+    const { t, formatDayAndTime } = useLocale();
     const taskTitle = useAppStore((state) => selectTask(state, taskId)?.title);
     const appearance = OTHER_SOURCE_APPEARANCES[source] ?? { icon: TRIGGER_ICONS[source], tint: source };
 
@@ -18,7 +18,7 @@ export default function HistoryRow({ entry: { taskId, source, outcome, occurredA
         <ListRow
             {...appearance}
             title={taskTitle ?? t('notification.testTitle')}
-            subtitle={joinDetails([formatDateTime(new Date(occurredAt), now), t(`history.outcomes.${outcome}`)])}
+            subtitle={joinDetails([formatDayAndTime(new Date(occurredAt), now), t(`history.outcomes.${outcome}`)])}
             subtitleColor={outcome === 'permissionMissing' ? 'warning' : 'textMuted'}
         />
     );
