@@ -4,4 +4,5 @@ import './polyfills/backHandler';
 import './polyfills/dimensions';
 import './polyfills/direction';
 import './polyfills/input';
+import './polyfills/slider';
 import './polyfills/polyfills.css';

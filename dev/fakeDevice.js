@@ -84,6 +84,7 @@ export function createFakeDevice({
     platform = 'android',
     now = Date.now(),
     regionCode = 'PL',
+    simCountry = null,
     languageCodes = ['en'],
     savedState,
     extendServices = identity,
@@ -95,7 +96,7 @@ export function createFakeDevice({
 
     const appProcess = createFakeProcess({ state, startApp: startInstance });
     const context = { state, isAndroid: state.platform === 'android', appProcess, createId };
-    const fakes = createFakes(context, { regionCode, languageCodes }, notifyListeners);
+    const fakes = createFakes(context, { regionCode, simCountry, languageCodes }, notifyListeners);
 
     function createId() {
         state.idCount += 1;

@@ -1,4 +1,4 @@
-export function createFakeLocalization({ regionCode, languageCodes }) {
+export function createFakeLocalization({ regionCode, simCountry, languageCodes }) {
     const isUnitedStates = regionCode === 'US';
     let reloadCount = 0;
 
@@ -11,7 +11,7 @@ export function createFakeLocalization({ regionCode, languageCodes }) {
                 usesMetricSystem: !isUnitedStates,
                 firstWeekday: isUnitedStates ? 0 : 1,
             }),
-            getPhoneRegion: () => regionCode,
+            getPhoneRegion: () => simCountry ?? regionCode,
         },
         service: {
             // The caller owns the rendered tree, so it performs the restart with killApp and launchApp.

@@ -27,15 +27,7 @@ textarea[dir] {
     field-sizing: content;
 }
 
-/* A phone aligns Text by the layout direction and swaps left and right. A browser aligns it by its content. */
-[dir='rtl']
-    [dir='auto']:not(input, textarea):is(
-        [style*='text-align: left'],
-        :not([style*='text-align'], [class*='r-textAlign'])
-    ) {
-    text-align: right !important;
-}
-
-[dir='rtl'] [dir='auto']:not(input, textarea)[style*='text-align: right'] {
-    text-align: left !important;
+/* react-native-web ignores thumbColor while a Switch is on, and draws the thumb in teal. */
+div:has(+ [role='switch']:checked) {
+    background-color: #ffffff !important;
 }

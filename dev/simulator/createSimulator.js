@@ -31,6 +31,9 @@ export function createSimulator() {
     const device = createFakeDevice({
         platform: options.platform,
         now: options.frozenNow ?? syncedAt,
+        // The fake places are in London, and the fake contacts have Polish numbers.
+        regionCode: 'GB',
+        simCountry: 'PL',
         languageCodes: uniq(navigator.languages.map((languageTag) => languageTag.split('-')[0])),
         savedState: snapshot?.state,
         extendServices: addBrowserServices,
