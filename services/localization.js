@@ -1,7 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
+import once from 'lodash/once';
 import { Platform } from 'react-native';
 import ContextEvents from '../modules/context-events';
+import { waitForBackgroundTasks } from './backgroundTask';
 
 function getDeviceLocale() {
     const locales = getLocales();
@@ -23,6 +25,28 @@ function getPhoneRegion() {
     return simCountry ?? getLocales()[0].regionCode;
 }
 
+function getTimeZone() {
+    const [{ timeZone }] = getCalendars();
+    return timeZone;
+}
+
+async function reloadAfterBackgroundTasks() {
+    // An interrupted task loses its event. On Android it also stops the timers of every later background task.
+    await waitForBackgroundTasks();
+    // On Android reloadAppAsync rejects without an activity.
+    await (Platform.OS === 'android' ? ContextEvents.reloadApp() : reloadAppAsync());
+}
+
 export function createLocalization() {
-    return { getDeviceLocale, getPhoneRegion, reloadApp: () => reloadAppAsync() };
+    const initialTimeZone = getTimeZone();
+
+    return {
+        getDeviceLocale,
+        getPhoneRegion,
+        isTimeZoneStale: () => getTimeZone() !== initialTimeZone,
+        // Returns no promise, because a background task that awaited it would wait for itself.
+        reloadApp: once(() => {
+            reloadAfterBackgroundTasks();
+        }),
+    };
 }

@@ -17,6 +17,7 @@ const PLATFORM_FUNCTION_NAMES = Platform.select({
         'setWakeUp',
         'setLocationCheck',
         'openSystemSettings',
+        'reloadApp',
     ],
 });
 
