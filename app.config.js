@@ -29,8 +29,9 @@ function getUsageDescriptions(prompts) {
         NSLocationAlwaysAndWhenInUseUsageDescription: prompts.locationAlways,
         NSCalendarsUsageDescription: prompts.calendar,
         NSCalendarsFullAccessUsageDescription: prompts.calendar,
-        // Never displayed. App Store Connect requires it because expo-contacts links the Contacts framework.
+        // Never displayed. App Store Connect requires them because expo-contacts and expo-location link these APIs.
         NSContactsUsageDescription: prompts.contacts,
+        NSMotionUsageDescription: prompts.motion,
     };
 }
 
@@ -125,7 +126,6 @@ module.exports = () => ({
                 isAndroidBackgroundLocationEnabled: true,
                 isAndroidForegroundServiceEnabled: false,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
             },
         ],
         ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],

@@ -50,6 +50,7 @@ const USAGE_DESCRIPTION_KEYS = [
     'NSContactsUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
 ];
 
 function resolvePath(relativePath) {
@@ -131,6 +132,9 @@ async function checkIosSettings() {
     const usageKeys = (await readPlistKeys(infoPlistPath)).filter((key) => key.endsWith('UsageDescription'));
     // expo-dev-client adds the local network key, and removes it from release builds.
     assert.deepEqual(usageKeys.sort(), [...USAGE_DESCRIPTION_KEYS, 'NSLocalNetworkUsageDescription'].sort());
+    for (const [name, prompt] of Object.entries(iosPrompts.en)) {
+        assert.ok(readText(infoPlistPath).includes(prompt), `${infoPlistPath} lacks the prompt ${name}`);
+    }
 }
 
 function checkLocalizedPrompts() {
