@@ -120,6 +120,17 @@ function checkAndroidSettings(appManifest) {
     assertFileExists(`${APP_DIRECTORY}/res/drawable-mdpi/notification_icon.png`);
 }
 
+function checkWorkConfiguration(appManifest) {
+    const [startupProvider] = appManifest.application[0].provider;
+    const [initializer] = startupProvider['meta-data'];
+    assert.equal(getShortName(initializer), 'WorkManagerInitializer');
+    assert.equal(initializer.$['tools:node'], 'remove');
+
+    const [, namespace] = readText('android/app/build.gradle').match(/namespace ['"](.+)['"]/);
+    const source = readText(`${APP_DIRECTORY}/java/${namespace.replaceAll('.', '/')}/MainApplication.kt`);
+    assert.match(source, /^class MainApplication : .*\.WorkConfigurationProvider, ReactApplication \{$/m);
+}
+
 async function checkIosSettings() {
     const entitlementKeys = await readPlistKeys('ios/Thereupon/Thereupon.entitlements');
     assert.deepEqual(entitlementKeys, ['com.apple.developer.networking.wifi-info']);
@@ -171,6 +182,7 @@ async function checkProject() {
     checkPermissions(manifests);
     checkComponents(manifests);
     checkAndroidSettings(appManifest);
+    checkWorkConfiguration(appManifest);
     await checkIosSettings();
     checkLocalizedPrompts();
     checkAutolinking();
