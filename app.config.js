@@ -95,6 +95,7 @@ module.exports = () => ({
         bundleIdentifier: APPLICATION_ID,
         supportsTablet: true,
         requireFullScreen: false,
+        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
         infoPlist: { ...getUsageDescriptions(iosPrompts.en), RCTAsyncStorageExcludeFromBackup: true },
     },
     android: {

@@ -133,7 +133,10 @@ function checkWorkConfiguration(appManifest) {
 
 async function checkIosSettings() {
     const entitlementKeys = await readPlistKeys('ios/Thereupon/Thereupon.entitlements');
-    assert.deepEqual(entitlementKeys, ['com.apple.developer.networking.wifi-info']);
+    assert.deepEqual(entitlementKeys.sort(), [
+        'com.apple.developer.networking.wifi-info',
+        'com.apple.developer.usernotifications.time-sensitive',
+    ]);
 
     const infoPlistPath = 'ios/Thereupon/Info.plist';
     assert.match(

@@ -37,7 +37,8 @@ async function configure({ channelName, doneLabel, snoozeLabel }) {
 function buildContent({ taskId, title, body, scheduleKey }) {
     // iOS stores data as a property list, which has no null.
     const data = omitBy({ isReminder: true, taskId, scheduleKey }, isNil);
-    const content = { title, body, data, sound: true };
+    // At the default level, an iOS Focus or scheduled summary defers the notification.
+    const content = { title, body, data, sound: true, interruptionLevel: 'timeSensitive' };
     return taskId ? { ...content, categoryIdentifier: TASK_CATEGORY_ID } : content;
 }
 

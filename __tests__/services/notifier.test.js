@@ -66,6 +66,12 @@ describe('schedule', () => {
         });
     });
 
+    test('marks the request as time-sensitive', async () => {
+        await notifier.schedule('request-1', FIRE_AT, PAYLOAD);
+
+        expect(getLastRequest().content.interruptionLevel).toBe('timeSensitive');
+    });
+
     test.each([-60000, 0, 400])('defers a fireAt that is %i ms from now to 5 seconds from now', async (offsetMs) => {
         await notifier.schedule('request-1', new Date(NOW_MS + offsetMs), PAYLOAD);
 
