@@ -17,7 +17,10 @@ export default function Simulator({ simulator }) {
     const isAppOpen = useDeviceValue(device, device.isAppInForeground);
     const notifications = useDeviceValue(device, device.getPresentedNotifications);
     const [hiddenBannerKeys, setHiddenBannerKeys] = useState([]);
-    const [isPanelExpanded, setIsPanelExpanded] = useState(false);
+    const openedSettingsCount = useDeviceValue(device, device.getOpenedSettings).length;
+    const [lastToggle, setLastToggle] = useState({ isExpanded: false, openedSettingsCount });
+    // The panel stands in for the system settings, so it expands when the app opens them.
+    const isPanelExpanded = lastToggle.isExpanded || openedSettingsCount > lastToggle.openedSettingsCount;
 
     const hideBanner = useCallback((bannerKey) => setHiddenBannerKeys((keys) => [...keys, bannerKey]), []);
     const banners = notifications
@@ -54,7 +57,7 @@ export default function Simulator({ simulator }) {
                     aria-label="Simulator"
                     aria-expanded={isPanelExpanded}
                     title="Simulator"
-                    onClick={() => setIsPanelExpanded(!isPanelExpanded)}
+                    onClick={() => setLastToggle({ isExpanded: !isPanelExpanded, openedSettingsCount })}
                 />
             )}
         </>
