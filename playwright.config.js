@@ -26,7 +26,8 @@ module.exports = defineConfig({
             name: 'screenshots',
             testDir: 'e2e/screenshots',
             outputDir: 'test-results/screenshots',
-            use: { deviceScaleFactor: 2 },
+            // Reusing the browser context and skipping animations roughly halves the time of a capture.
+            use: { deviceScaleFactor: 2, reuseContext: true, reducedMotion: 'reduce' },
         },
     ],
     webServer: {

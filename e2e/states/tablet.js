@@ -1,4 +1,4 @@
-import { TABLET_LANDSCAPE, TABLET_PORTRAIT } from '../../support/viewports';
+import { TABLET_LANDSCAPE, TABLET_PORTRAIT } from '../support/viewports';
 
 const options = { viewport: TABLET_LANDSCAPE };
 const EDITED_TITLE = 'Pick up both prescriptions';

@@ -1,4 +1,4 @@
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../../helpers/constants';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../helpers/constants';
 import { buildText, DUE_IN_ONE_HOUR_DRAFT, TEN_TRIGGERS_DRAFT } from './sampleDrafts';
 
 async function openSampleTask(app, simulator) {

@@ -1,5 +1,5 @@
-import { getStorageKey } from '../../../store/collections';
-import { startDrag, startSwipe } from '../../support/gestures';
+import { getStorageKey } from '../../store/collections';
+import { startDrag, startSwipe } from '../support/gestures';
 import { DUE_IN_ONE_HOUR_DRAFT, LONG_TITLE_DRAFT, TEN_TRIGGERS_DRAFT } from './sampleDrafts';
 
 async function completeSampleTasks(simulator) {

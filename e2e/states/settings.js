@@ -1,5 +1,5 @@
-import { PERMISSION_NAMES } from '../../../helpers/availability';
-import { TRIGGER_TYPES } from '../../../helpers/constants';
+import { PERMISSION_NAMES } from '../../helpers/availability';
+import { TRIGGER_TYPES } from '../../helpers/constants';
 
 const SMS_FROM_DANA = { type: 'smsIn', phoneNumber: '+48512345678' };
 

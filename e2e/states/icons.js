@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import createAppConfig from '../../../app.config';
+import createAppConfig from '../../app.config';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const appConfig = createAppConfig();
 const { adaptiveIcon } = appConfig.android;
 const notificationOptions = getPluginOptions('expo-notifications');

@@ -1,5 +1,5 @@
-import { FAKE_PLACES } from '../../../dev/fakePlaces';
-import { MAX_TITLE_LENGTH } from '../../../helpers/constants';
+import { FAKE_PLACES } from '../../dev/fakePlaces';
+import { MAX_TITLE_LENGTH } from '../../helpers/constants';
 
 const SENTENCE = 'Ask the building manager about the boiler inspection, the bicycle room key and the parking permit. ';
 

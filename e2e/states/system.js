@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { FAKE_PLACES } from '../../../dev/fakePlaces';
+import { FAKE_PLACES } from '../../dev/fakePlaces';
 
 const PHARMACY = FAKE_PLACES.find(({ name }) => name === 'Elm Street Pharmacy');
 

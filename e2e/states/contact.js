@@ -1,4 +1,4 @@
-import { CONTACT_EVENTS } from '../../../helpers/constants';
+import { CONTACT_EVENTS } from '../../helpers/constants';
 
 async function openPicker(app) {
     await app.openNewTask('Ask about the spare keys');
