@@ -1,0 +1,14 @@
+import { getSupportedTriggerTypes } from '../../helpers/availability';
+import { selectCapabilities } from '../../store/selectors';
+import { getAppState, launchEmptyApp } from '../support/fixtures';
+
+describe('getSupportedTriggerTypes', () => {
+    test.each([
+        ['android', ['time', 'location', 'contact', 'wifi']],
+        ['ios', ['time', 'location', 'wifi']],
+    ])('on %s gives %j', async (platform, expectedTypes) => {
+        const device = await launchEmptyApp({ platform });
+
+        expect(getSupportedTriggerTypes(selectCapabilities(getAppState(device)))).toEqual(expectedTypes);
+    });
+});
