@@ -3,6 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { setDay } from 'date-fns/setDay';
 import once from 'lodash/once';
 
+const LONGEST_DAY_MINUTES = 25 * 60;
 const RELATIVE_DAY_KEYS = { '-1': 'date.yesterday', 0: 'date.today', 1: 'date.tomorrow' };
 
 // Constructing an Intl.DateTimeFormat is slow, so each is built on first use. Poppins lacks U+202F.
@@ -11,11 +12,19 @@ function createFormatter(languageTag, options) {
     return (date) => getFormat().format(date).replaceAll('\u202F', '\u00A0');
 }
 
+// Japanese counts a half day from 0 to 11.
+function getHourCycle(languageTag, uses24HourClock) {
+    if (uses24HourClock) {
+        return 'h23';
+    }
+    return languageTag.startsWith('ja') ? 'h11' : 'h12';
+}
+
 export function createDateFormatters(languageTag, uses24HourClock, t) {
     const formatTime = createFormatter(languageTag, {
         hour: 'numeric',
         minute: '2-digit',
-        hourCycle: uses24HourClock ? 'h23' : 'h12',
+        hourCycle: getHourCycle(languageTag, uses24HourClock),
     });
     const formatShortWeekday = createFormatter(languageTag, { weekday: 'short' });
     const formatLongWeekday = createFormatter(languageTag, { weekday: 'long' });
@@ -45,7 +54,7 @@ export function createDateFormatters(languageTag, uses24HourClock, t) {
         if (minuteCount < 60) {
             return t('date.inMinutes', { count: minuteCount });
         }
-        if (minuteCount <= 24 * 60) {
+        if (minuteCount <= LONGEST_DAY_MINUTES) {
             return t('date.inHours', { count: Math.round(minuteCount / 60) });
         }
         return t('date.inDays', { count: differenceInCalendarDays(date, now) });

@@ -37,7 +37,7 @@ export default function ContactList({ picker }) {
             );
         case 'failed':
             return (
-                <EmptyState {...getMessageProps('failed')}>
+                <EmptyState icon="people" tint="contact" title={t('contact.failed')}>
                     <Button label={t('common.retry')} onPress={picker.retryLoad} />
                 </EmptyState>
             );
