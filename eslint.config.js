@@ -61,7 +61,10 @@ module.exports = defineConfig([
         },
     },
     { files: TOOLING_FILES, languageOptions: { globals: globals.node } },
-    { files: ['__tests__/**'], languageOptions: { globals: { ...globals.jest, setProcessTimeZone: 'readonly' } } },
+    {
+        files: ['__tests__/**', 'benchmarks/*.benchmark.js'],
+        languageOptions: { globals: { ...globals.jest, setProcessTimeZone: 'readonly' } },
+    },
     restrictImports(['index.js'], ['dev']),
     restrictImports(['App.js', `{${UI_DIRECTORIES}}/**`], ['services', 'reminders', 'modules', 'dev']),
     restrictImports(['services/**'], [...UI_DIRECTORIES, 'store', 'reminders', 'locales', 'dev']),
