@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import DeviceFrame from './DeviceFrame';
@@ -9,6 +10,8 @@ import Panel from './Panel';
 import { useDeviceValue } from './useDeviceValue';
 import './device.css';
 import './panel.css';
+
+const ICON_URI = Asset.fromModule(require('../../assets/images/icon.png')).uri;
 
 // Everything that is drawn around and above the app.
 export default function Simulator({ simulator }) {
@@ -30,6 +33,7 @@ export default function Simulator({ simulator }) {
 
     return (
         <>
+            <link rel="icon" href={ICON_URI} />
             <div className="device">
                 {!isAppOpen && <Launcher device={device} />}
                 {isFramed && <DeviceFrame device={device} />}
