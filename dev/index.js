@@ -1,5 +1,6 @@
 import './browserPolyfills';
 import { registerRootComponent } from 'expo';
+import { Asset } from 'expo-asset';
 import { createRoot } from 'react-dom/client';
 import AppWindow from './simulator/AppWindow';
 import { createSimulator } from './simulator/createSimulator';
@@ -15,3 +16,8 @@ registerRootComponent(() => <AppWindow device={simulator.device} />);
 const simulatorElement = document.body.appendChild(document.createElement('div'));
 simulatorElement.id = 'simulator';
 createRoot(simulatorElement).render(<Simulator simulator={simulator} />);
+
+// Without an icon link before the load event, the browser requests /favicon.ico and logs an error.
+const iconLink = document.head.appendChild(document.createElement('link'));
+iconLink.rel = 'icon';
+iconLink.href = Asset.fromModule(require('../assets/images/icon.png')).uri;

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import DeviceFrame from './DeviceFrame';
@@ -10,8 +9,6 @@ import Panel from './Panel';
 import { useDeviceValue } from './useDeviceValue';
 import './device.css';
 import './panel.css';
-
-const ICON_URI = Asset.fromModule(require('../../assets/images/icon.png')).uri;
 
 // Everything that is drawn around and above the app.
 export default function Simulator({ simulator }) {
@@ -33,7 +30,6 @@ export default function Simulator({ simulator }) {
 
     return (
         <>
-            <link rel="icon" href={ICON_URI} />
             <div className="device">
                 {!isAppOpen && <Launcher device={device} />}
                 {isFramed && <DeviceFrame device={device} />}
