@@ -1,4 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,12 +18,19 @@ export default function Sheet({ title, onClose, children }) {
     const { tw } = useStyles();
     const insets = useSafeAreaInsets();
     const { width } = useWindowDimensions();
+    const isScreenFocused = useIsFocused();
     const sheetRef = useRef(null);
 
     useEffect(() => {
         Keyboard.dismiss();
         sheetRef.current.present();
     }, []);
+    // A sheet is drawn above the navigator, so it would cover a screen that a notification opens.
+    useEffect(() => {
+        if (!isScreenFocused) {
+            onClose();
+        }
+    }, [isScreenFocused, onClose]);
     useBackHandler(onClose);
     useAnnouncement(title);
 

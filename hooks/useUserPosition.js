@@ -22,12 +22,9 @@ export function useUserPosition() {
             await fixAccess();
         }
         setRequest({ status: 'locating', position: null });
-        let position = null;
-        try {
-            position = await locationProvider.getCurrentPosition();
-        } finally {
-            setRequest({ status: position ? null : 'notFound', position });
-        }
+        // A rejected request reaches the user as 'notFound'.
+        const position = await locationProvider.getCurrentPosition().catch(() => null);
+        setRequest({ status: position ? null : 'notFound', position });
         return position;
     }
 

@@ -31,7 +31,7 @@ export default function LocationPickerScreen({ navigation, route }) {
         <PinPanel
             picker={picker}
             isPlaceOnly={isPlaceOnly}
-            onPlaceSaved={isPlaceOnly ? () => navigation.goBack() : picker.handleSelect}
+            onPlaceSaved={isPlaceOnly ? () => navigation.popTo('Tabs') : picker.handleSelect}
             onLayout={createLayoutHandler('bottom')}
         />
     ) : (

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import TaskEditor from '../components/editor/TaskEditor';
 import EmptyState from '../components/EmptyState';
 import ScreenFrame from '../components/ScreenFrame';
 import TaskListPane from '../components/taskList/TaskListPane';
-import { useAppStore, useLocale, useStyles } from '../hooks/appContext';
+import { useActions, useAppStore, useLocale, useStyles } from '../hooks/appContext';
+import { useBackHandler } from '../hooks/useBackHandler';
 import { useIsTwoPane } from '../hooks/useIsTwoPane';
 
 export default function TaskListScreen() {
@@ -11,6 +13,8 @@ export default function TaskListScreen() {
     const { t } = useLocale();
     const isTwoPane = useIsTwoPane();
     const paneTaskId = useAppStore(({ editor }) => (isTwoPane && editor.isOpen ? editor.taskId : null));
+    const { requestCloseEditor } = useActions();
+    useBackHandler(useIsFocused() && paneTaskId !== null ? requestCloseEditor : null);
 
     return (
         <ScreenFrame>

@@ -1,5 +1,6 @@
+import some from 'lodash/some';
 import { View } from 'react-native';
-import { useActions, useLocale, useStyles } from '../../hooks/appContext';
+import { useActions, useLocale, useStoreApi, useStyles } from '../../hooks/appContext';
 import { useNow } from '../../hooks/useNow';
 import { usePermissionRequests } from '../../hooks/usePermissionRequests';
 import { useTriggerSuggestions } from '../../hooks/useTriggerSuggestions';
@@ -11,11 +12,16 @@ export default function SuggestionChips() {
     const { tw } = useStyles();
     const locale = useLocale();
     const now = useNow();
+    const store = useStoreApi();
     const { setDraftTrigger } = useActions();
     const { requestTriggerPermissions } = usePermissionRequests();
     const suggestions = useTriggerSuggestions();
 
     function handleAdd(suggestion) {
+        // A second tap can arrive before the render that removes the chip.
+        if (some(store.getState().editor.draft.triggers, suggestion)) {
+            return;
+        }
         setDraftTrigger(suggestion);
         requestTriggerPermissions(suggestion.type);
     }
