@@ -1,9 +1,9 @@
 import { TextInput } from 'react-native';
 import { formatPickerValue, parsePickerText, PICKER_FORMATS } from './pickerText';
 
-export default function FakeDateTimePicker({ mode, value, minimumDate, accessibilityLabel, onChange, onClose }) {
+export default function FakeDateTimePicker({ mode, value, accessibilityLabel, onChange, onClose }) {
     function handleChangeText(text) {
-        const date = parsePickerText(text, { mode, value, minimumDate });
+        const date = parsePickerText(text, { mode, value });
         if (date !== null) {
             onChange(date);
         }

@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { set } from 'date-fns/set';
-import { startOfDay } from 'date-fns/startOfDay';
 
 export const PICKER_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
@@ -11,7 +10,7 @@ export function formatPickerValue(date, mode) {
 }
 
 // Replaces the date or the time of value. Returns null for input that a native picker cannot produce.
-export function parsePickerText(text, { mode, value, minimumDate }) {
+export function parsePickerText(text, { mode, value }) {
     const parsed = parse(text, PICKER_FORMATS[mode], value);
     if (text.length !== PICKER_FORMATS[mode].length || !isValid(parsed)) {
         return null;
@@ -19,8 +18,6 @@ export function parsePickerText(text, { mode, value, minimumDate }) {
     if (mode === 'time') {
         return parsed;
     }
-    if (minimumDate && parsed < startOfDay(minimumDate)) {
-        return null;
-    }
+
     return set(parsed, { hours: value.getHours(), minutes: value.getMinutes() });
 }

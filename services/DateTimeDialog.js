@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
 // The library's own component opens the dialog again whenever value or a callback changes.
-export default function DateTimeDialog({ mode, value, minimumDate, uses24HourClock, onChange, onClose }) {
+export default function DateTimeDialog({ mode, value, uses24HourClock, onChange, onClose }) {
     const handleClose = useEffectEvent(() => onClose());
 
     const handleConfirm = useEffectEvent((date) => {
@@ -10,7 +10,7 @@ export default function DateTimeDialog({ mode, value, minimumDate, uses24HourClo
         onClose();
     });
 
-    const getOptions = useEffectEvent(() => ({ value, minimumDate, is24Hour: uses24HourClock }));
+    const getOptions = useEffectEvent(() => ({ value, is24Hour: uses24HourClock }));
 
     useEffect(() => {
         DateTimePickerAndroid.open({

@@ -12,7 +12,6 @@ function addHourCycle(languageTag, uses24HourClock) {
 export default function InlineDateTimePicker({
     mode,
     value,
-    minimumDate,
     languageTag,
     uses24HourClock,
     colorScheme,
@@ -25,7 +24,7 @@ export default function InlineDateTimePicker({
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={value}
-            minimumDate={minimumDate}
+
             locale={addHourCycle(languageTag, uses24HourClock)}
             themeVariant={colorScheme}
             accentColor={accentColor}

@@ -14,7 +14,6 @@ const CHANGE_EVENT = { nativeEvent: { timestamp: SELECTED_DATE.getTime(), utcOff
 const PROPS = {
     mode: 'date',
     value: new Date('2027-02-02T09:00:00Z'),
-    minimumDate: new Date('2027-02-01T08:00:00Z'),
     languageTag: 'pl-PL',
     uses24HourClock: true,
     colorScheme: 'dark',
@@ -35,9 +34,9 @@ beforeEach(() => {
 
 if (Platform.OS === 'android') {
     test('opens the dialog on mount', () => {
-        const { value, minimumDate } = PROPS;
+        const { value } = PROPS;
 
-        expect(getDialogOptions()).toMatchObject({ mode: 'date', value, minimumDate, is24Hour: true });
+        expect(getDialogOptions()).toMatchObject({ mode: 'date', value, is24Hour: true });
     });
 
     test('does not reopen the dialog on a rerender with new props', () => {
@@ -77,12 +76,11 @@ if (Platform.OS === 'android') {
 }
 
 if (Platform.OS === 'ios') {
-    test('passes the value, the limit and the colours to the picker', () => {
-        const { value, minimumDate, accentColor } = PROPS;
+    test('passes the value and the colours to the picker', () => {
+        const { value, accentColor } = PROPS;
 
         expect(screen.getByLabelText('Date').props).toMatchObject({
             value,
-            minimumDate,
             accentColor,
             themeVariant: 'dark',
         });

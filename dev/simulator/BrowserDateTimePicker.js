@@ -3,7 +3,6 @@ import { formatPickerValue, parsePickerText } from '../pickerText';
 export default function BrowserDateTimePicker({
     mode,
     value,
-    minimumDate,
     languageTag,
     accentColor,
     accessibilityLabel,
@@ -11,7 +10,7 @@ export default function BrowserDateTimePicker({
     onClose,
 }) {
     function handleChange({ target }) {
-        const date = parsePickerText(target.value, { mode, value, minimumDate });
+        const date = parsePickerText(target.value, { mode, value });
         if (date !== null) {
             onChange(date);
         }
@@ -32,7 +31,6 @@ export default function BrowserDateTimePicker({
             lang={languageTag}
             aria-label={accessibilityLabel}
             defaultValue={formatPickerValue(value, mode)}
-            min={mode === 'date' && minimumDate ? formatPickerValue(minimumDate, mode) : undefined}
             required
             style={{ borderColor: accentColor }}
             onChange={handleChange}
