@@ -1,6 +1,5 @@
-import { parseDigits } from 'libphonenumber-js/min';
 import { getSubjectName } from './labels';
-import { normalizeText } from './textNormalization';
+import { normalizeDigits, normalizeText } from './textNormalization';
 
 // An index holds normalised text, so that a keystroke only compares strings.
 
@@ -18,17 +17,18 @@ export function createTaskIndex(tasks, getTriggers) {
     return createSearchIndex(tasks, (task) => [task.title, task.notes, ...getTriggers(task.id).map(getSubjectName)]);
 }
 
-export function createContactIndex(contacts, languageTag) {
-    const { compare } = new Intl.Collator(languageTag);
-    const sortedContacts = [...contacts].sort((first, second) => compare(first.displayName, second.displayName));
-    return createSearchIndex(sortedContacts, ({ displayName, phoneNumbers }) => [
-        displayName,
-        ...phoneNumbers.map((number) => parseDigits(number)),
-    ]);
+function getDigits(text) {
+    return normalizeDigits(text).replace(/\D/g, '');
+}
+
+// Sorted by normalised text, because on Android each Intl.Collator comparison is a call into Java.
+export function createContactIndex(contacts) {
+    const getTexts = ({ displayName, phoneNumbers }) => [displayName, ...phoneNumbers.map(getDigits)];
+    return createSearchIndex(contacts, getTexts).sort((first, second) => (first.text < second.text ? -1 : 1));
 }
 
 // A typed number loses its spacing and its leading zeros, so "07700 900" finds "+44 7700 900123".
 export function searchContacts(index, query) {
-    const digits = /\p{L}/u.test(query) ? '' : parseDigits(query).replace(/^0+/, '');
+    const digits = /\p{L}/u.test(query) ? '' : getDigits(normalizeText(query)).replace(/^0+/, '');
     return searchIndex(index, digits || query);
 }

@@ -1,8 +1,8 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { CONTACT_EVENTS } from '../helpers/constants';
 import { createContactIndex, searchContacts } from '../helpers/search';
-import { useLocale, useServices } from './appContext';
+import { useServices } from './appContext';
 import { useAsyncResult } from './useAsyncResult';
 import { useRequiredPermission } from './useRequiredPermission';
 import { useTriggerForm } from './useTriggerForm';
@@ -30,8 +30,7 @@ function getStatus(permission, { value, error }) {
 }
 
 export function useContactPicker(initialTrigger, onClose) {
-    const { contactsProvider } = useServices();
-    const { language } = useLocale();
+    const { clock, contactsProvider } = useServices();
     const form = useTriggerForm(initialTrigger ?? NEW_TRIGGER, onClose);
     const permission = useRequiredPermission('contacts');
     const result = useAsyncResult(permission === 'granted' ? contactsProvider.getContacts : null);
@@ -39,8 +38,15 @@ export function useContactPicker(initialTrigger, onClose) {
     const [isTyping, setIsTyping] = useState(false);
     const deferredQuery = useDeferredValue(query);
 
-    const index = useMemo(() => createContactIndex(result.value ?? [], language), [result.value, language]);
+    const index = useMemo(() => createContactIndex(result.value ?? []), [result.value]);
     const contacts = useMemo(() => searchContacts(index, deferredQuery), [index, deferredQuery]);
+
+    const status = getStatus(permission, result);
+    // The clock ticks on foreground, so a contact added in the contacts app appears on return.
+    useEffect(
+        () => (status === 'empty' ? clock.onTick(result.retryLoad) : undefined),
+        [status, clock, result.retryLoad],
+    );
 
     function handleSelect({ id, displayName, phoneNumbers }) {
         Keyboard.dismiss();
@@ -50,7 +56,7 @@ export function useContactPicker(initialTrigger, onClose) {
 
     return {
         form,
-        status: getStatus(permission, result),
+        status,
         contacts,
         query,
         setQuery,

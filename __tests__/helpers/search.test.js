@@ -37,7 +37,7 @@ describe('contact search', () => {
         { displayName: 'Zoë Hart', phoneNumbers: ['+44 7700 900123'] },
         { displayName: 'Łukasz Nowak', phoneNumbers: ['22 111 22 33', '+48 512-345-678'] },
     ];
-    const index = createContactIndex(contacts, 'pl');
+    const index = createContactIndex(contacts);
 
     test.each([
         ['', ['Łukasz Nowak', 'Zoë Hart']],
