@@ -84,26 +84,32 @@ const logicalUtilities = Object.fromEntries(
     ),
 );
 
-const utilitiesPlugin = plugin(({ addUtilities }) =>
-    addUtilities({
-        ...logicalUtilities,
-        'content-column': { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-        'card-shadow': { boxShadow: '0 1px 2px rgba(17, 20, 18, 0.08)' },
-        'floating-shadow': { boxShadow: '0 6px 16px rgba(17, 20, 18, 0.24)' },
-        'panel-shadow': { boxShadow: '0 -2px 16px rgba(17, 20, 18, 0.12)' },
-    }),
-);
+const LIGHT_SHADOWS = {
+    'card-shadow': { boxShadow: '0 1px 2px rgba(17, 20, 18, 0.08)' },
+    'field-shadow': { boxShadow: '0 1px 4px rgba(17, 20, 18, 0.14)' },
+    'floating-shadow': { boxShadow: '0 6px 16px rgba(17, 20, 18, 0.24)' },
+    'panel-shadow': { boxShadow: '0 -2px 16px rgba(17, 20, 18, 0.12)' },
+};
 
-function createStyles(colorScheme, colors) {
+// A shadow alone is invisible on a dark map, so whatever floats above it also has a 1 px outline.
+const DARK_SHADOWS = {
+    ...LIGHT_SHADOWS,
+    'field-shadow': { boxShadow: `0 0 0 1px ${DARK_COLORS.border}, 0 2px 10px rgba(0, 0, 0, 0.5)` },
+    'panel-shadow': { boxShadow: `0 0 0 1px ${DARK_COLORS.border}, 0 -2px 20px rgba(0, 0, 0, 0.6)` },
+};
+
+function createStyles(colorScheme, colors, shadows) {
     const borderRadius = { card: '16px', field: '14px', sheet: '26px' };
-    return {
-        colorScheme,
-        colors,
-        tw: create({ theme: { extend: { colors, borderRadius } }, plugins: [utilitiesPlugin] }),
+    const utilities = {
+        ...logicalUtilities,
+        ...shadows,
+        'content-column': { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
     };
+    const plugins = [plugin(({ addUtilities }) => addUtilities(utilities))];
+    return { colorScheme, colors, tw: create({ theme: { extend: { colors, borderRadius } }, plugins }) };
 }
 
 export const STYLES_BY_COLOR_SCHEME = {
-    light: createStyles('light', LIGHT_COLORS),
-    dark: createStyles('dark', DARK_COLORS),
+    light: createStyles('light', LIGHT_COLORS, LIGHT_SHADOWS),
+    dark: createStyles('dark', DARK_COLORS, DARK_SHADOWS),
 };

@@ -32,7 +32,7 @@ export default function Dialog({ title, message, buttons, onShow, onClose, child
                             {buttons.map((buttonProps) => (
                                 <Button
                                     key={buttonProps.label}
-                                    style={tw`min-h-12 min-w-[45%] grow`}
+                                    style={tw`min-h-12 min-w-[48%] grow`}
                                     {...buttonProps}
                                 />
                             ))}

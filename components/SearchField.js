@@ -9,7 +9,7 @@ export default function SearchField({ value, style, onChangeText, ...inputProps 
     const { t } = useLocale();
     return (
         <View
-            style={[tw`card-shadow min-h-12 flex-row items-center gap-2.5 rounded-field bg-surface pe-1 ps-4`, style]}
+            style={[tw`field-shadow min-h-12 flex-row items-center gap-2.5 rounded-field bg-surface pe-1 ps-4`, style]}
         >
             <Icon name="search" size={18} color="textMuted" />
             <AppTextInput

@@ -10,7 +10,9 @@ import { MAX_CONTENT_WIDTH } from '../tailwind';
 import AppText from './AppText';
 import SheetBackdrop from './SheetBackdrop';
 import SheetBackground from './SheetBackground';
+import SheetContainer from './SheetContainer';
 
+const MIN_BACKDROP_HEIGHT = 48;
 const ANIMATION_CONFIG = { duration: 250 };
 
 // The sheet is open while it is mounted.
@@ -22,8 +24,11 @@ export default function Sheet({ title, onClose, children }) {
     const sheetRef = useRef(null);
 
     useEffect(() => {
+        const sheet = sheetRef.current;
         Keyboard.dismiss();
-        sheetRef.current.present();
+        sheet.present();
+        // The library leaves a sheet on screen if it is unmounted before its opening animation starts.
+        return () => sheet.dismiss();
     }, []);
     // A sheet is drawn above the navigator, so it would cover a screen that a notification opens.
     useEffect(() => {
@@ -48,10 +53,11 @@ export default function Sheet({ title, onClose, children }) {
             accessibilityRole={null}
             accessibilityLabel={null}
             stackBehavior="push"
-            topInset={insets.top + 12}
+            topInset={insets.top + MIN_BACKDROP_HEIGHT}
             animationConfigs={ANIMATION_CONFIG}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
+            containerComponent={SheetContainer}
             handleComponent={null}
             style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
             onDismiss={handleDismiss}

@@ -24,12 +24,13 @@ function useKnownSsids(isEnabled) {
 export function useTriggerSuggestions() {
     const { clock, contactsProvider } = useServices();
     const { language } = useLocale();
-    const { draft, initialDraft } = useAppStore((state) => state.editor);
+    const { draft, initialDraft, isNew } = useAppStore((state) => state.editor);
     const savedPlaces = useAppStore((state) => state.savedPlaces);
     const canReadContacts = useAppStore((state) => state.isCallSmsSupported && state.permissions.contacts);
 
     const title = useDeferredValue(draft.title);
-    const isEnabled = title !== initialDraft.title && draft.triggers.length < MAX_TRIGGERS_PER_TASK;
+    // A new task loads and indexes the contacts at once, so that the first keystroke does not wait for them.
+    const isEnabled = (isNew || title !== initialDraft.title) && draft.triggers.length < MAX_TRIGGERS_PER_TASK;
     const contacts =
         useAsyncResult(isEnabled && canReadContacts ? contactsProvider.getContacts : null).value ?? NO_CONTACTS;
     const ssids = useKnownSsids(isEnabled);

@@ -3,7 +3,6 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { setDay } from 'date-fns/setDay';
 import once from 'lodash/once';
 
-const LONGEST_DAY_MINUTES = 25 * 60;
 const RELATIVE_DAY_KEYS = { '-1': 'date.yesterday', 0: 'date.today', 1: 'date.tomorrow' };
 
 // Constructing an Intl.DateTimeFormat is slow, so each is built on first use. Poppins lacks U+202F.
@@ -22,7 +21,7 @@ function getHourCycle(languageTag, uses24HourClock) {
 
 export function createDateFormatters(languageTag, uses24HourClock, t) {
     const formatTime = createFormatter(languageTag, {
-        hour: 'numeric',
+        hour: uses24HourClock ? '2-digit' : 'numeric',
         minute: '2-digit',
         hourCycle: getHourCycle(languageTag, uses24HourClock),
     });
@@ -54,10 +53,11 @@ export function createDateFormatters(languageTag, uses24HourClock, t) {
         if (minuteCount < 60) {
             return t('date.inMinutes', { count: minuteCount });
         }
-        if (minuteCount <= LONGEST_DAY_MINUTES) {
+        const dayCount = differenceInCalendarDays(date, now);
+        if (minuteCount <= 24 * 60 || dayCount === 0) {
             return t('date.inHours', { count: Math.round(minuteCount / 60) });
         }
-        return t('date.inDays', { count: differenceInCalendarDays(date, now) });
+        return t('date.inDays', { count: dayCount });
     }
 
     return {

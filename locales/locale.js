@@ -22,6 +22,7 @@ export function createLocale(languageSetting, deviceLocale) {
         language,
         languageTag,
         isRightToLeft,
+        isSystemRightToLeft: resolveLanguage('system', deviceLocale) === 'ar',
         t,
         // Keeps the character order of a phone number, an SSID or a Latin name inside Arabic text.
         isolateText: (text) => (isRightToLeft ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text),

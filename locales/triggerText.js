@@ -57,10 +57,8 @@ function getConditionText(trigger, { t, formatDistance, formatTimeUntil }, now) 
 }
 
 export function getTriggerDetails(trigger, locale, now) {
-    return joinDetails([
-        getConditionText(trigger, locale, now),
-        trigger.timeWindow && getTimeWindowText(trigger.timeWindow, locale),
-    ]);
+    const conditionText = getConditionText(trigger, locale, now);
+    return trigger.timeWindow ? `${conditionText}\n${getTimeWindowText(trigger.timeWindow, locale)}` : conditionText;
 }
 
 export function getScheduleText({ fireAt, repeat, startLocalDateTime }, locale, now) {

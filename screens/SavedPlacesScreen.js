@@ -23,7 +23,7 @@ export default function SavedPlacesScreen({ navigation }) {
             <ListRow
                 icon="bookmark"
                 tint="location"
-                title={place.name}
+                title={isolateText(place.name)}
                 subtitle={subtitle}
                 endIcon="ellipsis-horizontal"
                 onPress={() => openMenu(place)}

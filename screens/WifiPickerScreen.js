@@ -34,7 +34,7 @@ export default function WifiPickerScreen({ navigation, route }) {
                         autoCapitalize="none"
                         autoCorrect={false}
                         returnKeyType="done"
-                        style={tw`card-shadow min-h-12 rounded-field bg-surface px-4`}
+                        style={tw`field-shadow min-h-12 rounded-field bg-surface px-4`}
                         onChangeText={picker.handleType}
                     />
                     <FieldError error={form.error} style={tw`px-1`} />

@@ -61,7 +61,7 @@ describe('getTriggerDetails', () => {
         ['all contact events', CONTACT_TRIGGER, 'Any call or SMS'],
         ['some contact events', { ...CONTACT_TRIGGER, events: ['callIn', 'smsOut'] }, 'Incoming call, Outgoing SMS'],
         ['a network', WIFI_TRIGGER, 'When you connect'],
-        ['a time window', { ...WIFI_TRIGGER, timeWindow: TIME_WINDOW }, 'When you connect · Mon–Fri 10:00–17:30'],
+        ['a time window', { ...WIFI_TRIGGER, timeWindow: TIME_WINDOW }, 'When you connect\nMon–Fri 10:00–17:30'],
     ])('describes %s', (_description, trigger, expectedText) => {
         expect(getTriggerDetails(trigger, buildLocale(), NOW)).toBe(expectedText);
     });

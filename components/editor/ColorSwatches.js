@@ -1,3 +1,4 @@
+import floor from 'lodash/floor';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TASK_COLORS } from '../../helpers/constants';
@@ -27,7 +28,7 @@ export default function ColorSwatches({ value, onChange }) {
                 role="radio"
                 aria-checked={isSelected}
                 aria-label={t(`colors.${color}`)}
-                style={[tw`h-11 items-center justify-center`, { width: `${Math.floor(100 / columnCount)}%` }]}
+                style={[tw`h-11 items-center justify-center`, { width: `${floor(100 / columnCount, 1)}%` }]}
                 onPress={() => onChange(color)}
             >
                 <View

@@ -20,7 +20,7 @@ export default function ReminderActions({ onComplete, onSnooze }) {
                             key={preset}
                             tint="time"
                             label={t(`snooze.${preset}`)}
-                            style={tw`min-w-[45%] grow`}
+                            style={tw`w-[45%] grow`}
                             onPress={() => onSnooze(preset)}
                         />
                     ))}

@@ -22,7 +22,7 @@ export default function LocationSearchBar({ picker, onLayout }) {
                     icon="locate"
                     color="primary"
                     accessibilityLabel={t('location.useMine')}
-                    style={tw`card-shadow h-12 w-12 rounded-field bg-surface`}
+                    style={tw`field-shadow h-12 w-12 rounded-field bg-surface`}
                     onPress={picker.handleUseMyLocation}
                 />
             </View>

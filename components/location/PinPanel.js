@@ -23,7 +23,7 @@ export default function PinPanel({ picker, isPlaceOnly, onPlaceSaved, onLayout }
     const { form, place, user } = picker;
 
     const distanceM = user.position ? getDistanceM(user.position, place) : 0;
-    const title = place.name || t('location.droppedPin');
+    const title = place.name ? isolateText(place.name) : t('location.droppedPin');
     const subtitle = joinDetails([
         isolateText(place.address || formatCoordinates(place)),
         distanceM >= MIN_SHOWN_DISTANCE_M && t('distance.away', { distance: formatDistance(distanceM) }),

@@ -17,7 +17,7 @@ export default function PlaceRow({ place, origin, onSelect }) {
         <ListRow
             icon={place.id ? 'bookmark' : 'location'}
             tint="location"
-            title={place.name}
+            title={isolateText(place.name)}
             subtitle={isolateText(place.address || formatCoordinates(place))}
             accessory={distance}
             onPress={() => onSelect(place)}

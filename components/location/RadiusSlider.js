@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import sortedIndex from 'lodash/sortedIndex';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../helpers/constants';
 import { useLocale, useStyles } from '../../hooks/appContext';
 import AppText from '../AppText';
@@ -10,7 +10,10 @@ const RADIUS_STEPS_M = [MIN_RADIUS_M, 150, 200, 250, 300, 400, 500, 600, 800, 10
 
 export default function RadiusSlider({ radiusM, onChange }) {
     const { tw, colors } = useStyles();
-    const { t, formatDistance } = useLocale();
+    const { t, formatDistance, isRightToLeft, isSystemRightToLeft } = useLocale();
+    // UISlider takes its direction from the system language, not from I18nManager.
+    const isInverted = Platform.OS === 'ios' && isRightToLeft !== isSystemRightToLeft;
+
     return (
         <View style={tw`-mb-2 px-1`}>
             <View style={tw`flex-row justify-between`}>
@@ -21,6 +24,7 @@ export default function RadiusSlider({ radiusM, onChange }) {
             </View>
             <Slider
                 tapToSeek
+                inverted={isInverted}
                 accessibilityLabel={t('location.radius')}
                 accessibilityValue={{ text: formatDistance(radiusM) }}
                 value={sortedIndex(RADIUS_STEPS_M, radiusM)}

@@ -23,9 +23,9 @@ export default function SavedPlaceMenu({ place, step, onStepChange, onDelete, on
         );
     }
     return (
-        <Sheet title={place.name} onClose={onClose}>
+        <Sheet title={isolateText(place.name)} onClose={onClose}>
             <Card isInset>
-                <ListRow icon="pencil" title={t('places.rename')} onPress={() => onStepChange('rename')} />
+                <ListRow icon="create" title={t('places.rename')} onPress={() => onStepChange('rename')} />
                 <ListRow
                     icon="trash"
                     tint="danger"

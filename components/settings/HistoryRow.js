@@ -10,14 +10,14 @@ const OTHER_SOURCE_APPEARANCES = {
 };
 
 export default function HistoryRow({ entry: { taskId, source, outcome, occurredAt }, now }) {
-    const { t, formatDayAndTime } = useLocale();
+    const { t, formatDayAndTime, isolateText } = useLocale();
     const taskTitle = useAppStore((state) => selectTask(state, taskId)?.title);
     const appearance = OTHER_SOURCE_APPEARANCES[source] ?? { icon: TRIGGER_ICONS[source], tint: source };
 
     return (
         <ListRow
             {...appearance}
-            title={taskTitle ?? t('notification.testTitle')}
+            title={isolateText(taskTitle ?? t('notification.testTitle'))}
             subtitle={joinDetails([formatDayAndTime(new Date(occurredAt), now), t(`history.outcomes.${outcome}`)])}
             subtitleColor={outcome === 'permissionMissing' ? 'warning' : 'textMuted'}
         />

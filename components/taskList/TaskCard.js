@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 import { useLocale, useStyles } from '../../hooks/appContext';
 import { useTaskBadges } from '../../hooks/useTaskBadges';
 import { TASK_COLOR_VALUES } from '../../tailwind';
@@ -11,7 +12,8 @@ const LONG_PRESS_DELAY_MS = 300;
 
 export default function TaskCard({ task, isSelected, screenReaderActions, onToggle, onPress, onLongPress }) {
     const { tw } = useStyles();
-    const { t } = useLocale();
+    const { t, isolateText } = useLocale();
+    const [isPressed, setIsPressed] = useState(false);
     const badges = useTaskBadges(task);
     const isCompleted = task.status === 'completed';
     const hasColor = task.color !== 'none';
@@ -28,7 +30,10 @@ export default function TaskCard({ task, isSelected, screenReaderActions, onTogg
     return (
         <View
             testID="task-card"
-            style={tw`flex-row overflow-hidden rounded-card ${isSelected ? 'bg-primaryMuted' : 'bg-surface'}`}
+            style={[
+                tw`flex-row overflow-hidden rounded-card ${isSelected ? 'bg-primaryMuted' : 'bg-surface'}`,
+                isPressed && tw`bg-surfaceMuted`,
+            ]}
         >
             {hasColor && (
                 <View
@@ -48,12 +53,15 @@ export default function TaskCard({ task, isSelected, screenReaderActions, onTogg
                     color={isCompleted ? 'primary' : 'outline'}
                 />
             </Touchable>
-            <Touchable
+            <Pressable
+                role="button"
                 aria-label={descriptions.filter(Boolean).join(', ')}
                 accessibilityActions={screenReaderActions.map(({ name, label }) => ({ name, label }))}
                 delayLongPress={LONG_PRESS_DELAY_MS}
                 style={tw`flex-1 gap-0.5 py-3.5 pe-4`}
                 onAccessibilityAction={handleAccessibilityAction}
+                onPressIn={() => setIsPressed(true)}
+                onPressOut={() => setIsPressed(false)}
                 onPress={onPress}
                 onLongPress={onLongPress}
             >
@@ -63,10 +71,10 @@ export default function TaskCard({ task, isSelected, screenReaderActions, onTogg
                     numberOfLines={3}
                     style={isCompleted && tw`line-through`}
                 >
-                    {task.title}
+                    {isolateText(task.title)}
                 </AppText>
                 {badges.length > 0 && <TaskBadges badges={badges} />}
-            </Touchable>
+            </Pressable>
         </View>
     );
 }

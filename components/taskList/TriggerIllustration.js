@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { getSupportedTriggerTypes } from '../../helpers/availability';
 import { useAppStore, useStyles } from '../../hooks/appContext';
@@ -9,6 +9,9 @@ import { TRIGGER_ICONS } from '../triggers/triggerIcons';
 const SIZE = 216;
 const CENTER = SIZE / 2;
 const RING_RADIUS = 92;
+// In a shorter window the full size would push the text under the add button.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 720;
+const COMPACT_STYLE = { marginVertical: -SIZE / 5, transform: [{ scale: 0.68 }] };
 
 // Spreads the tiles evenly around the ring, symmetric about its vertical axis.
 function getTileTransform(index, tileCount) {
@@ -18,10 +21,14 @@ function getTileTransform(index, tileCount) {
 
 export default function TriggerIllustration() {
     const { tw, colors } = useStyles();
+    const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
     const types = getSupportedTriggerTypes(useAppStore(selectCapabilities));
 
     return (
-        <View aria-hidden style={[tw`items-center justify-center`, { width: SIZE, height: SIZE }]}>
+        <View
+            aria-hidden
+            style={[tw`items-center justify-center`, { width: SIZE, height: SIZE }, isCompact && COMPACT_STYLE]}
+        >
             <Svg width={SIZE} height={SIZE} style={tw`absolute`}>
                 <Circle
                     cx={CENTER}

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { WEEKDAYS } from '../../helpers/constants';
 import { createDateAtMinute, getMinuteOfDay, sortWeekdays } from '../../helpers/timeWindows';
 import { useLocale, useStyles } from '../../hooks/appContext';
@@ -12,6 +12,8 @@ import FieldError from '../FieldError';
 import Sheet from '../Sheet';
 import DateTimeFields from './DateTimeFields';
 
+const MIN_ONE_ROW_WIDTH = 375;
+const MAX_ONE_ROW_LABEL_LENGTH = 4;
 const DEFAULT_WINDOW = { weekdays: [1, 2, 3, 4, 5], startMinute: 9 * 60, endMinute: 17 * 60 };
 
 export default function TimeWindowSheet({ initialWindow, onChange, onClose }) {
@@ -19,6 +21,10 @@ export default function TimeWindowSheet({ initialWindow, onChange, onClose }) {
     const { t, firstWeekday, getWeekdayName } = useLocale();
     const [timeWindow, setTimeWindow] = useState(initialWindow ?? DEFAULT_WINDOW);
     const [error] = findDraftErrors(timeWindowSchema, timeWindow);
+    const { width, fontScale } = useWindowDimensions();
+    const fitsOneRow =
+        width / fontScale >= MIN_ONE_ROW_WIDTH &&
+        WEEKDAYS.every((weekday) => getWeekdayName(weekday).length <= MAX_ONE_ROW_LABEL_LENGTH);
     const patchWindow = (changes) => setTimeWindow((current) => ({ ...current, ...changes }));
 
     function renderWeekday(weekday) {
@@ -30,7 +36,7 @@ export default function TimeWindowSheet({ initialWindow, onChange, onClose }) {
                 aria-checked={isSelected}
                 label={getWeekdayName(weekday)}
                 isSelected={isSelected}
-                style={tw`max-w-24 grow px-1.5`}
+                style={tw`px-1 ${fitsOneRow ? 'flex-1' : 'min-w-[23.5%]'}`}
                 onPress={() => patchWindow({ weekdays: xor(timeWindow.weekdays, [weekday]) })}
             />
         );
