@@ -15,10 +15,7 @@ function createPlatformProject(platform) {
         resolver: '<rootDir>/__tests__/support/resolver.js',
         moduleNameMapper,
         setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-        transformIgnorePatterns: [
-            packagePattern.replace('(?!(', '(?!(@gorhom|@rnmapbox|make-plural|'),
-            ...otherPatterns,
-        ],
+        transformIgnorePatterns: [packagePattern.replace('(?!(', '(?!(@gorhom|@rnmapbox|'), ...otherPatterns],
     };
 }
 
@@ -30,8 +27,6 @@ module.exports = {
             testEnvironment: '<rootDir>/__tests__/support/timeZoneEnvironment.js',
             moduleNameMapper,
             testRegex: `${LOGIC_TEST_PATTERN}.*\\.test\\.js$`,
-            // make-plural ships only ES modules.
-            transformIgnorePatterns: ['/node_modules/(?!make-plural/)'],
         },
         createPlatformProject('ios'),
         createPlatformProject('android'),

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import round from 'lodash/round';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -13,6 +14,14 @@ const PALETTES = {
     light: { land: '#E8ECE4', street: '#FFFFFF', park: '#CBE5C3', river: '#B7DBEC' },
     dark: { land: '#1E2420', street: '#333C35', park: '#22402B', river: '#1B3A4B' },
 };
+
+// Without a center the map shows the world, as a grid of meridians and parallels.
+function getGraticulePath({ width, height }) {
+    const spacing = width / 12;
+    const meridians = range(spacing, width, spacing).map((x) => `M${x} 0V${height}`);
+    const parallels = range(spacing, height, spacing).map((y) => `M0 ${y}H${width}`);
+    return [...meridians, ...parallels].join('');
+}
 
 export default function FakeMapView({
     center,
@@ -61,6 +70,7 @@ export default function FakeMapView({
         >
             <View style={[StyleSheet.absoluteFill, styles.drawing]}>
                 <Svg width="100%" height="100%">
+                    {!center && <Path d={getGraticulePath(size)} stroke={palette.street} strokeWidth={2} />}
                     {center && (
                         <FakeMapStreets
                             anchorPoint={toPoint({ lat: round(center.lat, 1), lng: round(center.lng, 1) })}

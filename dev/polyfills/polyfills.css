@@ -27,7 +27,30 @@ textarea[dir] {
     field-sizing: content;
 }
 
-/* react-native-web ignores thumbColor while a Switch is on, and draws the thumb in teal. */
-div:has(+ [role='switch']:checked) {
+/* react-native-web draws a small Switch with a teal thumb. These rules give it the shape that it has on a phone. */
+div:has(> [role='switch']) {
+    width: 48px !important;
+    height: 28px !important;
+    justify-content: center;
+}
+
+div:has(> [role='switch']:disabled) {
+    opacity: 0.4;
+}
+
+div:has(> [role='switch']) > :first-child {
+    height: 100% !important;
+    border-radius: 14px !important;
+}
+
+div:has(+ [role='switch']) {
+    width: 22px !important;
+    height: 22px !important;
+    inset: auto !important;
+    margin: 0 3px !important;
     background-color: #ffffff !important;
+}
+
+div:has(+ [role='switch']:checked) {
+    align-self: flex-end !important;
 }

@@ -33,7 +33,10 @@
 #simulator {
     color: var(--text);
     font:
-        13px/18px system-ui,
+        13px/18px -apple-system,
+        'Segoe UI',
+        Roboto,
+        Arial,
         sans-serif;
 }
 
@@ -179,6 +182,9 @@
     background: var(--surface);
     color: var(--text);
     font:
-        16px/22px system-ui,
+        16px/22px -apple-system,
+        'Segoe UI',
+        Roboto,
+        Arial,
         sans-serif;
 }
