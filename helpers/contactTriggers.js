@@ -3,7 +3,7 @@ import { createPhoneNumberMatcher } from './phoneNumbers';
 
 const COOLDOWN_MS = minutesToMilliseconds(10);
 
-// The cooldown applies per task, so every contact trigger counts, matching or not.
+// The cooldown applies per task, so every contact trigger counts, even one that is paused or does not match.
 function findTaskIdsInCooldown(triggers, occurredAt) {
     const cooldownStart = new Date(occurredAt - COOLDOWN_MS).toISOString();
     const recentTriggers = triggers.filter(({ lastFiredAt }) => lastFiredAt !== null && lastFiredAt > cooldownStart);
@@ -15,7 +15,7 @@ export function evaluateContactEvent(triggers, { type, phoneNumber, occurredAt }
     const taskIdsInCooldown = findTaskIdsInCooldown(triggers, occurredAt);
     return triggers
         .filter(({ events, phoneNumbers }) => events.includes(type) && phoneNumbers.some(isEventNumber))
-        .filter(({ armedAt }) => new Date(armedAt) <= occurredAt)
+        .filter(({ enabled, armedAt }) => enabled && new Date(armedAt) <= occurredAt)
         .map((trigger) => ({
             trigger,
             changes: {},

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy';
+import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 import { advanceTimeTrigger, getLocalFireAt, getRepeatingRequestId, getSnoozeRequestId } from '../helpers/timeTriggers';
 import { selectLocale } from '../locales/locale';
@@ -47,11 +48,20 @@ function findElapsedOccurrences(state, now) {
     return orderBy([...timeOccurrences, ...snoozeOccurrences], 'occurredAt', 'desc');
 }
 
+// Every delivery of a repeating request has the same id, so deliveredAt identifies the occurrence.
+function isDeliveryConfirmed({ requestId, trigger, occurredAt }, { deliveredRequestIds }, { presentedNotifications }) {
+    const isOfOccurrence = ({ id, deliveredAt }) =>
+        id === requestId ||
+        (trigger !== null && id === getRepeatingRequestId(trigger) && deliveredAt >= Date.parse(occurredAt));
+    return deliveredRequestIds.has(requestId) || presentedNotifications.some(isOfOccurrence);
+}
+
 // Background delivery runs no JavaScript, so delivery is inferred: the OS accepted the request and no longer holds it.
-function wasDelivered({ requestId, trigger }, { store, deliveredRequestIds }, snapshot) {
-    const { scheduledRequestIds } = store.getState().runtimeState;
+function wasDelivered(occurrence, context, snapshot) {
+    const { requestId, trigger } = occurrence;
+    const { scheduledRequestIds } = context.store.getState().runtimeState;
     const isSameRequest = ({ id }) => id === requestId;
-    if (deliveredRequestIds.has(requestId) || snapshot.presentedNotifications.some(isSameRequest)) {
+    if (isDeliveryConfirmed(occurrence, context, snapshot)) {
         return true;
     }
     if (trigger && scheduledRequestIds.includes(getRepeatingRequestId(trigger))) {
@@ -94,11 +104,12 @@ export function processElapsedOccurrences(context, snapshot) {
     moveRepeatsToLocalTime(context.store.getState());
 
     const state = context.store.getState();
-    const occurrences = findElapsedOccurrences(state, snapshot.now);
-    if (!state.permissions.notifications) {
-        recordBlockedOccurrences(state, occurrences);
-        return;
-    }
+    const [occurrences, blockedOccurrences] = partition(
+        findElapsedOccurrences(state, snapshot.now),
+        (occurrence) => state.permissions.notifications || isDeliveryConfirmed(occurrence, context, snapshot),
+    );
+    recordBlockedOccurrences(state, blockedOccurrences);
+
     const results = occurrences.map((occurrence) => ({
         ...occurrence,
         outcome: wasDelivered(occurrence, context, snapshot) ? 'delivered' : 'deliveredLate',

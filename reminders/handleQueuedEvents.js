@@ -1,6 +1,6 @@
 import { evaluateContactEvent } from '../helpers/contactTriggers';
 import { evaluateWifiEvent } from '../helpers/wifiTriggers';
-import { selectActiveTriggers } from '../store/selectors';
+import { selectActiveTriggers, selectTriggersOfActiveTasks } from '../store/selectors';
 import { applyEvaluations } from './applyEvaluations';
 import { sendReminders } from './sendReminders';
 
@@ -22,7 +22,7 @@ function evaluateEvent({ services, store }, { type, payload, occurredAt }) {
     }
     const contactEvent = { type, phoneNumber: payload.phoneNumber ?? '', occurredAt };
     return evaluateContactEvent(
-        selectActiveTriggers(store.getState(), 'contact'),
+        selectTriggersOfActiveTasks(store.getState(), 'contact'),
         contactEvent,
         services.localization.getPhoneRegion(),
     );

@@ -3,7 +3,7 @@ import { handleQueuedEvents } from './handleQueuedEvents';
 import { reconcileAvailability } from './reconcileAvailability';
 import { reconcileCalendar } from './reconcileCalendar';
 import { initializeLocationTriggers, reconcileGeofences } from './reconcileGeofences';
-import { initializeWifiTriggers, reconcileMonitors } from './reconcileMonitors';
+import { initializeWifiTriggers, reconcileMonitors, refreshWifiTriggers } from './reconcileMonitors';
 import { reconcilePresentedNotifications } from './reconcilePresentedNotifications';
 import { reconcileScheduledNotifications } from './reconcileScheduledNotifications';
 import { reconcileWakeUp } from './reconcileWakeUp';
@@ -18,6 +18,7 @@ const RECONCILIATION_STEPS = [
     reconcileGeofences,
     reconcileMonitors,
     initializeWifiTriggers,
+    refreshWifiTriggers,
     reconcileAvailability,
     reconcilePresentedNotifications,
     reconcileCalendar,

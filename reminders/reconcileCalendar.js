@@ -20,10 +20,16 @@ async function createLinkedEvent({ services: { calendarProvider }, store }, expe
 }
 
 async function updateLinkedEvent(context, task, link, expected) {
+    const { setCalendarLink, persistChanges } = context.store.getState();
     // An event that the user deleted in the calendar returns only after an edit of the task.
     const isEdited = task.status === 'active' && link.taskUpdatedAt !== task.updatedAt;
     let needsNewEvent;
     if (link.eventId === null || link.calendarId !== expected.calendarId) {
+        // After a kill, a stored eventId without its event would count as a deletion by the user.
+        setCalendarLink(task.id, { ...link, eventId: null });
+        if (!(await persistChanges())) {
+            return;
+        }
         const hadEvent = await deleteLinkedEvent(context, link);
         needsNewEvent = hadEvent || isEdited || link.eventId === null;
     } else {
@@ -37,7 +43,7 @@ async function updateLinkedEvent(context, task, link, expected) {
     if (needsNewEvent) {
         await createLinkedEvent(context, expected);
     } else {
-        context.store.getState().setCalendarLink(task.id, { ...expected, eventId: link.eventId });
+        setCalendarLink(task.id, { ...expected, eventId: link.eventId });
     }
 }
 

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import xor from 'lodash/xor';
 import { LOCATION_PERMISSIONS } from '../helpers/availability';
 import { chooseMonitoredRegions, getRegionId, getRegions, MAX_MONITORED_REGIONS } from '../helpers/geofences';
@@ -26,12 +27,14 @@ async function registerRegions(context, regions) {
     const registeredIds = await locationProvider.getRegionIds();
     armUnmonitoredTriggers(context, monitoredIds, registeredIds);
 
-    const needsReport = findTriggersAwaitingState(context).some((trigger) =>
+    const awaitingTriggers = findTriggersAwaitingState(context).filter((trigger) =>
         monitoredIds.includes(getRegionId(trigger)),
     );
+    const needsReport = difference(awaitingTriggers, context.triggersWithRequestedReport).length > 0;
     const isStale = context.isRegionRegistrationStale && regions.length > 0;
     if (isStale || needsReport || xor(monitoredIds, registeredIds).length > 0) {
         await locationProvider.setRegions(regions);
+        context.triggersWithRequestedReport = awaitingTriggers;
     }
     context.isRegionRegistrationStale = false;
 }
@@ -42,6 +45,8 @@ export async function reconcileGeofences(context) {
     const regions = state.settings.backgroundLocation ? getRegions(selectActiveTriggers(state, 'location')) : [];
     // Registration is refused without these. The registered regions stay, and iOS resumes them without a launch.
     if (regions.length > 0 && LOCATION_PERMISSIONS.some((name) => !state.permissions[name])) {
+        // Android drops the regions meanwhile, although getRegionIds still lists them.
+        context.isRegionRegistrationStale = true;
         return;
     }
     const isOverLimit = regions.length > MAX_MONITORED_REGIONS;

@@ -1,6 +1,8 @@
-import { getInitialWifiState } from '../helpers/wifiTriggers';
+import { evaluateWifiEvent, getInitialWifiState } from '../helpers/wifiTriggers';
 import { selectLocale } from '../locales/locale';
 import { selectActiveTriggers } from '../store/selectors';
+import { applyEvaluations } from './applyEvaluations';
+import { sendReminders } from './sendReminders';
 
 export async function reconcileMonitors({ services: { callSmsMonitor, lifecycle, wifiMonitor }, store }) {
     const state = store.getState();
@@ -27,4 +29,18 @@ export async function initializeWifiTriggers({ services, store }) {
     const network = await services.wifiMonitor.getCurrentNetwork();
     const toPatch = (trigger) => ({ id: trigger.id, ...getInitialWifiState(trigger, network) });
     store.getState().patchTriggers(findUninitializedTriggers().map(toPatch));
+}
+
+// After a failed step, older Wi-Fi events can still be queued, and they must be applied first.
+export async function refreshWifiTriggers(context, { hasFailedStep }) {
+    const { services, store } = context;
+    const getTriggers = () => selectActiveTriggers(store.getState(), 'wifi');
+    if (!context.isWifiStateStale || hasFailedStep || getTriggers().length === 0) {
+        return;
+    }
+    const event = { id: services.createId(), type: 'wifi', occurredAt: services.clock.getNow() };
+    const network = await services.wifiMonitor.getCurrentNetwork();
+    applyEvaluations(store, evaluateWifiEvent(getTriggers(), network, event.occurredAt), event);
+    context.isWifiStateStale = false;
+    await sendReminders(context);
 }

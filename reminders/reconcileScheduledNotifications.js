@@ -43,6 +43,14 @@ function wasDeliveredEarly({ deliveredRequestIds }, { id, pattern }) {
     return !pattern && deliveredRequestIds.has(id);
 }
 
+// An unplanned request stays while nothing replaces it: its reminder is not shown yet, or scheduling is not permitted.
+function isRequestStillNeeded(state, requestId) {
+    if (state.permissions.notifications) {
+        return state.runtimeState.unsentReminders.some(({ id }) => id === requestId);
+    }
+    return selectScheduledTriggers(state).some(({ notificationId }) => requestId.startsWith(notificationId));
+}
+
 async function cancelObsoleteRequests(context, requests, pendingPayloadsById) {
     const { permissions, patchRuntimeState, persistChanges } = context.store.getState();
     const keptRequests = requests.filter(
@@ -54,10 +62,11 @@ async function cancelObsoleteRequests(context, requests, pendingPayloadsById) {
     });
 
     const requestsById = indexById(requests);
-    const obsoleteIds = [...pendingPayloadsById.keys()].filter((id) => !requestsById.has(id));
-    // A cancelled request that storage still lists would later count as delivered, so the write comes first.
-    if (obsoleteIds.length > 0) {
-        await persistChanges();
+    const obsoleteIds = [...pendingPayloadsById.keys()].filter(
+        (id) => !requestsById.has(id) && !isRequestStillNeeded(context.store.getState(), id),
+    );
+    // A cancelled request that storage still lists would later count as delivered, so the write must succeed first.
+    if (obsoleteIds.length > 0 && (await persistChanges())) {
         await runEach(obsoleteIds, (id) => context.services.notifier.cancel(id));
     }
 }

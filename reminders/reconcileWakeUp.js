@@ -7,16 +7,20 @@ import { selectScheduledTriggers, selectSnoozedTasks } from '../store/selectors'
 const WAKE_UP_DELAY_SECONDS = 10;
 const RETRY_DELAY_MINUTES = 15;
 
-// The wake-up refills the pending requests after a delivery, and retries a failed step while the app is closed.
+// The wake-up refills the pending requests after a delivery, and retries a failure while the app is closed.
 export async function reconcileWakeUp({ services: { clock, lifecycle }, store }, { hasFailedStep }) {
+    const isStored = await store.getState().persistChanges();
+    const needsRetry = hasFailedStep || !isStored;
     const state = store.getState();
     const now = clock.getNow();
-    const earliestDueAt = addSeconds(now, -WAKE_UP_DELAY_SECONDS).toISOString();
     const dueTimes = [
         ...selectScheduledTriggers(state).map(({ fireAt }) => fireAt),
         ...selectSnoozedTasks(state).map(({ snoozedUntil }) => snoozedUntil),
-        ...(hasFailedStep ? [addMinutes(now, RETRY_DELAY_MINUTES).toISOString()] : []),
+        ...(needsRetry ? [addMinutes(now, RETRY_DELAY_MINUTES).toISOString()] : []),
     ];
-    const nextDueAt = min(dueTimes.filter((dueAt) => dueAt > earliestDueAt));
+    // A time that elapsed during this run needs its wake-up. One that this run could not process would cause a loop.
+    const canProcessElapsed = state.permissions.notifications && !hasFailedStep;
+    const earliestDueAt = addSeconds(now, -WAKE_UP_DELAY_SECONDS).toISOString();
+    const nextDueAt = min(dueTimes.filter((dueAt) => canProcessElapsed || dueAt > earliestDueAt));
     await lifecycle.setWakeUp(nextDueAt ? addSeconds(nextDueAt, WAKE_UP_DELAY_SECONDS) : null);
 }

@@ -14,12 +14,21 @@ export async function configureNotifier(context) {
     }
 }
 
-async function sendReminder({ services, store }, reminder) {
+async function isPresented(notifier, reminder) {
+    const notifications = await notifier.getPresented();
+    return notifications.some(({ id }) => id === reminder.id);
+}
+
+async function sendReminder({ services, store, arePermissionsAssumed }, reminder) {
     const state = store.getState();
     const task = selectTask(state, reminder.taskId);
     if (reminder.taskId === null || task?.status === 'active') {
         const title = task?.title ?? selectLocale(state).t('notification.testTitle');
         await services.notifier.show({ ...reminder, title, scheduleKey: null });
+        // Without permission, Android discards a notification and reports no error.
+        if (arePermissionsAssumed && !(await isPresented(services.notifier, reminder))) {
+            return;
+        }
     }
     const unsentReminders = store.getState().runtimeState.unsentReminders.filter(({ id }) => id !== reminder.id);
     state.patchRuntimeState({ unsentReminders });

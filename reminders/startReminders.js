@@ -16,9 +16,12 @@ export function startReminders(services) {
         store,
         // State of this process only.
         deliveredRequestIds: new Set(),
+        arePermissionsAssumed: true,
         configuredLanguage: null,
         scheduledWithExactAlarms: null,
         isRegionRegistrationStale: false,
+        isWifiStateStale: true,
+        triggersWithRequestedReport: [],
     };
     let queuedReconciliation = null;
 
@@ -45,7 +48,12 @@ export function startReminders(services) {
         return runThenReconcile(() => runSteps(context, [refreshDeviceState, () => handler(context, event)]));
     }
 
-    async function handleCommit(pendingWrite) {
+    async function handleCommit(pendingWrite, { isUndo }) {
+        // The task's triggers received no events while it was completed or deleted.
+        if (isUndo) {
+            context.isRegionRegistrationStale = true;
+            context.isWifiStateStale = true;
+        }
         await runThenReconcile(() => pendingWrite);
         await jobQueue.waitUntilIdle();
     }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { PERMISSION_NAMES } from '../helpers/availability';
+import { ASSUMED_PERMISSIONS } from '../helpers/availability';
 import { createBackupActions } from './backupActions';
 import { COLLECTION_NAMES, getEmptyCollection } from './collections';
 import { createDraftActions } from './draftActions';
@@ -20,8 +20,7 @@ function createInitialState({ callSmsMonitor, localization }) {
         loadError: null,
         saveError: null,
         reconciliationError: null,
-        // Assumed until the first read, so that a failed read does not silence a reminder.
-        permissions: Object.fromEntries(PERMISSION_NAMES.map((name) => [name, true])),
+        permissions: ASSUMED_PERMISSIONS,
         deviceLocale: localization.getDeviceLocale(),
         isCallSmsSupported: callSmsMonitor.isSupported,
         undoEntry: null,
@@ -38,13 +37,13 @@ export function createAppStore(services, onCommit) {
         const persistence = createPersistence(services, set, get);
 
         // The state changes synchronously. The promise resolves once storage and the OS have followed.
-        function commit(changes) {
+        function commit(changes, { isUndo = false } = {}) {
             const loadStatus = changes.loadStatus ?? get().loadStatus;
             if (loadStatus !== 'ready') {
                 throw new Error(`loadStatus must be ready before a change, got ${loadStatus}`);
             }
             set(changes);
-            return onCommit(persistence.persistChanges());
+            return onCommit(persistence.persistChanges(), { isUndo });
         }
 
         const context = { services, set, get, commit };

@@ -1,8 +1,15 @@
+import differenceBy from 'lodash/differenceBy';
 import union from 'lodash/union';
 import { indexById, removeRecords } from '../helpers/records';
 import { createSerialQueue } from '../helpers/serialQueue';
 import { sortTasks } from '../helpers/taskOrder';
-import { COLLECTION_NAMES, getStorageKey, parseCollection, serializeCollection } from './collections';
+import {
+    COLLECTION_NAMES,
+    getEmptyCollection,
+    getStorageKey,
+    parseCollection,
+    serializeCollection,
+} from './collections';
 
 const ALWAYS_BACKED_UP = ['tasks', 'triggers'];
 
@@ -67,6 +74,23 @@ export function createPersistence({ storage, clock }, set, get) {
         set(await readCollections().catch((loadError) => ({ loadStatus: 'failed', loadError })));
     }
 
+    async function writeCollection(name, data) {
+        if (data !== storedCollections[name]) {
+            await storage.setItem(getStorageKey(name), serializeCollection(data));
+            storedCollections[name] = data;
+        }
+    }
+
+    // A reminder is stored before its trigger is stored as fired, and the recovery notice before the repair.
+    // The other fields of runtimeState mark events and actions as processed, so they follow the triggers and tasks.
+    async function writePendingMessages({ unsentReminders, hasRecoveryNotice }) {
+        const storedState = storedCollections.runtimeState ?? getEmptyCollection('runtimeState');
+        const hasNewReminder = differenceBy(unsentReminders, storedState.unsentReminders, 'id').length > 0;
+        if (hasNewReminder || (hasRecoveryNotice && !storedState.hasRecoveryNotice)) {
+            await writeCollection('runtimeState', { ...storedState, unsentReminders, hasRecoveryNotice });
+        }
+    }
+
     async function writeChangedCollections() {
         const state = get();
         if (state.loadStatus !== 'ready') {
@@ -76,11 +100,9 @@ export function createPersistence({ storage, clock }, set, get) {
             // After "Start over", whatever could be read is copied before it is overwritten.
             await backUpTexts(COLLECTION_NAMES);
             unloadedTexts.clear();
+            await writePendingMessages(state.runtimeState);
             for (const name of getWriteOrder(storedCollections.tasks, state.tasks)) {
-                if (state[name] !== storedCollections[name]) {
-                    await storage.setItem(getStorageKey(name), serializeCollection(state[name]));
-                    storedCollections[name] = state[name];
-                }
+                await writeCollection(name, state[name]);
             }
         } catch (saveError) {
             set({ saveError });

@@ -25,6 +25,10 @@ const groupActiveTriggersByType = memoizeOne((tasks, triggers) => {
         'type',
     );
 });
+const filterTriggersOfActiveTasks = memoizeOne((tasks, triggers, type) => {
+    const tasksById = indexTasks(tasks);
+    return triggers.filter((trigger) => trigger.type === type && tasksById.get(trigger.taskId).status === 'active');
+});
 const filterBlockedTriggers = memoizeOne((triggers) =>
     triggers.filter(({ unavailableReason }) => isFixable(unavailableReason)),
 );
@@ -53,6 +57,11 @@ export function selectTaskTriggers(state, taskId) {
 // A trigger is active when it is not paused and its task is not completed.
 export function selectActiveTriggers(state, type) {
     return groupActiveTriggersByType(state.tasks, state.triggers)[type] ?? NO_RECORDS;
+}
+
+// Includes the paused triggers.
+export function selectTriggersOfActiveTasks(state, type) {
+    return filterTriggersOfActiveTasks(state.tasks, state.triggers, type);
 }
 
 export function selectBlockedTriggers(state) {

@@ -88,7 +88,7 @@ export function createTaskListActions({ services: { clock }, set, get, commit })
         const { undoEntry } = get();
         if (undoEntry) {
             const changes = undoEntry.kind === 'completed' ? revertCompletion(undoEntry) : revertDeletion(undoEntry);
-            await commit({ ...changes, undoEntry: null });
+            await commit({ ...changes, undoEntry: null }, { isUndo: true });
         }
     }
 
