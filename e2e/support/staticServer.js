@@ -16,8 +16,7 @@ async function handleRequest(request, response) {
         const content = await readFile(filePath);
         response.writeHead(200, { 'Content-Type': contentType }).end(content);
     } catch (error) {
-        // Chromium requests a favicon that the page does not link to, and logs a 404 as a console error.
-        response.writeHead(pathname === '/favicon.ico' ? 204 : 404).end(error.code);
+        response.writeHead(404).end(error.code);
     }
 }
 
