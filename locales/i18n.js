@@ -1,6 +1,6 @@
 import { I18n } from 'i18n-js';
 import pick from 'lodash/pick';
-import * as pluralRules from 'make-plural/cardinals';
+import * as pluralRules from 'make-plural';
 import { LANGUAGES } from '../helpers/constants';
 import ar from './ar.json';
 import en from './en.json';

@@ -26,6 +26,9 @@ export default function RadiusSlider({ radiusM, onChange }) {
                 tapToSeek
                 inverted={isInverted}
                 accessibilityLabel={t('location.radius')}
+                aria-valuemin={MIN_RADIUS_M}
+                aria-valuemax={MAX_RADIUS_M}
+                aria-valuenow={radiusM}
                 accessibilityValue={{ text: formatDistance(radiusM) }}
                 value={sortedIndex(RADIUS_STEPS_M, radiusM)}
                 minimumValue={0}
