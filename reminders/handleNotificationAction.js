@@ -25,7 +25,6 @@ function applyAction({ services, store }, { key, action, taskId }) {
 }
 
 export async function handleNotificationAction(context, response) {
-    context.deliveredRequestIds.add(response.notificationId);
     try {
         // Background delivery ran no JavaScript, so it is recorded before the action deactivates the trigger.
         processElapsedOccurrences(context, await readNotificationSnapshot(context));

@@ -68,6 +68,12 @@ export function startReminders(services) {
         return requestReconciliation();
     }
 
+    // A reconciliation that is already queued must see this delivery, because the press dismissed its notification.
+    function handleResponse(response) {
+        context.deliveredRequestIds.add(response.notificationId);
+        return runHandler(handleNotificationAction, response);
+    }
+
     store.setState({
         requestReconciliation,
         refreshDeviceState: () => refreshDeviceState(context),
@@ -76,7 +82,7 @@ export function startReminders(services) {
     });
     runThenReconcile(store.getState().loadCollections);
 
-    notifier.onAction((response) => runHandler(handleNotificationAction, response));
+    notifier.onAction(handleResponse);
     notifier.onDelivery(handleDelivery);
     locationProvider.onRegionReport((report) => runHandler(handleRegionReport, report));
     locationProvider.onPositionChange(requestReconciliation);

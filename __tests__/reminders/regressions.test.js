@@ -16,6 +16,7 @@ import {
     launchEmptyApp,
     MINUTE_MS,
     PLATFORMS,
+    pressLatestNotification,
     restartApp,
     toInstant,
 } from '../support/fixtures';
@@ -104,6 +105,17 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 });
 
 describe('on ios only', () => {
+    test('does not repeat the reminder that launches the app, even if its request was not stored', async () => {
+        const device = await launchEmptyApp({ platform: 'ios' });
+        device.killAppBeforeCall('storage.setItem', { skipCount: 2 });
+        await addTask(device, { triggers: [buildTimeTrigger()] });
+        await advanceTimeTo(device, toInstant('09:05'));
+
+        await pressLatestNotification(device, 'open');
+
+        expect(getDeliveryTimes(device)).toEqual([toInstant('09:00')]);
+    });
+
     test('continues a blocked repeat when notifications are granted while the app is closed', async () => {
         const triggers = [buildTimeTrigger({ repeat: 'daily' })];
         const { device } = await launchAppWithTask({ triggers }, { platform: 'ios' });

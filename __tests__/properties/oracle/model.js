@@ -70,7 +70,7 @@ export function addReminder(model, trigger, fields) {
     });
 }
 
-export function getOpenReminders(model, types = ALL_TYPES) {
+export function getOpenReminders(model, types = [...ALL_TYPES, 'deferred']) {
     return model.reminders.filter(({ deadline, type }) => deadline > model.now && types.includes(type));
 }
 

@@ -105,6 +105,7 @@ export const DEVICE_COMMANDS = {
     togglePermission,
     pressNotificationAction,
     repeatLastResponse,
+    retryLastResponse: (context) => createResponse(context, context.model.lastResponse),
     dismissNotifications,
     repeatRegionReports: ({ device }) => ({ runEvent: device.reportRegions, updateModel: noop }),
     roamWifi: ({ device }) => ({ runEvent: device.roamWifi, updateModel: noop }),

@@ -101,7 +101,7 @@ async function recoverFromFault(context, command, fault) {
         await runDeviceCommand(context, { name: 'killApp' });
     }
     if (command.name === 'pressNotificationAction') {
-        await runDeviceCommand(context, { name: 'repeatLastResponse' });
+        await runDeviceCommand(context, { name: 'retryLastResponse' });
     } else {
         await runDeviceCommand(context, { name: 'advanceTime', durationMs: fault.launchDelayMs });
     }
