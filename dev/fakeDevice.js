@@ -57,7 +57,7 @@ function createFakes(baseContext, locale, notifyListeners) {
         contacts: createFakeContacts(context),
         places: createFakePlaces(context),
         backupFiles: createFakeBackupFiles(),
-        localization: createFakeLocalization(locale),
+        localization: createFakeLocalization(context, locale),
     };
     const timerSources = [context.appProcess, fakes.notifier, fakes.lifecycle];
 

@@ -1,9 +1,19 @@
-export function createFakeLocalization({ regionCode, simCountry, languageCodes }) {
+export function createFakeLocalization({ appProcess }, { regionCode, simCountry, languageCodes }) {
     const isUnitedStates = regionCode === 'US';
     let reloadCount = 0;
+    // Hermes keeps the time zone of its start. Node does not, so only the flag is simulated.
+    let isTimeZoneStale = false;
+
+    appProcess.onStart(() => {
+        isTimeZoneStale = false;
+    });
 
     return {
+        handleTimeZoneChange() {
+            isTimeZoneStale = true;
+        },
         syncMethods: {
+            isTimeZoneStale: () => isTimeZoneStale,
             getDeviceLocale: () => ({
                 languageCodes: [...languageCodes],
                 regionCode,
@@ -17,6 +27,7 @@ export function createFakeLocalization({ regionCode, simCountry, languageCodes }
             // The caller owns the rendered tree, so it performs the restart with killApp and launchApp.
             reloadApp() {
                 reloadCount += 1;
+                isTimeZoneStale = false;
             },
         },
         controls: { getReloadCount: () => reloadCount },

@@ -55,6 +55,7 @@ export function createFakeSystem({ state, isAndroid, appProcess }, fakes) {
 
     function notifyTimeZoneChange() {
         notifier.handleTimeZoneChange();
+        fakes.localization.handleTimeZoneChange();
         eventQueue.enqueueSystemEvent('timeZone');
     }
 

@@ -36,7 +36,6 @@ function applyEvent(context, event) {
     }
 }
 
-// Notify, persist, then acknowledge: a kill at any point replays the events instead of losing them.
 export async function handleQueuedEvents(context) {
     const { services, store } = context;
     const events = await services.eventQueue.getPendingEvents();
@@ -47,11 +46,17 @@ export async function handleQueuedEvents(context) {
     for (const event of events.filter(({ id }) => !runtimeState.processedEventIds.includes(id))) {
         applyEvent(context, { ...event, occurredAt: new Date(event.occurredAt) });
     }
-    const processedEventIds = events.map(({ id }) => id);
-    patchRuntimeState({ processedEventIds });
-
+    context.unacknowledgedEventIds = events.map(({ id }) => id);
+    patchRuntimeState({ processedEventIds: context.unacknowledgedEventIds });
     await sendReminders(context);
-    if (await persistChanges()) {
-        await services.eventQueue.acknowledgeEvents(processedEventIds);
+    await persistChanges();
+}
+
+// This follows the other steps, so a kill at any point replays the events and starts reconciliation again.
+export async function acknowledgeQueuedEvents(context) {
+    const { services, store, unacknowledgedEventIds } = context;
+    if (unacknowledgedEventIds.length > 0 && (await store.getState().persistChanges())) {
+        await services.eventQueue.acknowledgeEvents(unacknowledgedEventIds);
+        context.unacknowledgedEventIds = [];
     }
 }

@@ -1,5 +1,5 @@
 import { refreshDeviceState } from './deviceState';
-import { handleQueuedEvents } from './handleQueuedEvents';
+import { acknowledgeQueuedEvents, handleQueuedEvents } from './handleQueuedEvents';
 import { reconcileAvailability } from './reconcileAvailability';
 import { reconcileCalendar } from './reconcileCalendar';
 import { initializeLocationTriggers, reconcileGeofences } from './reconcileGeofences';
@@ -7,6 +7,7 @@ import { initializeWifiTriggers, reconcileMonitors, refreshWifiTriggers } from '
 import { reconcilePresentedNotifications } from './reconcilePresentedNotifications';
 import { reconcileScheduledNotifications } from './reconcileScheduledNotifications';
 import { reconcileWakeUp } from './reconcileWakeUp';
+import { reloadAfterTimeZoneChange } from './reloadAfterTimeZoneChange';
 import { sendReminders } from './sendReminders';
 
 // Whatever shows or registers a reminder comes first. Waiting for a position can take seconds, so it comes late.
@@ -24,13 +25,15 @@ const RECONCILIATION_STEPS = [
     reconcileCalendar,
     initializeLocationTriggers,
     reconcileWakeUp,
+    acknowledgeQueuedEvents,
+    reloadAfterTimeZoneChange,
 ];
 
-// A failed step does not stop the others. Its error reaches the user as a banner, and the next run retries it.
+// A failed step does not stop the others. The first error is shown as a banner and returned; the next run retries.
 export async function runSteps(context, steps) {
     const { store } = context;
     if (store.getState().loadStatus !== 'ready') {
-        return;
+        return null;
     }
     let reconciliationError = null;
     for (const runStep of steps) {
@@ -44,6 +47,7 @@ export async function runSteps(context, steps) {
         store.setState({ reconciliationError });
     }
     await store.getState().persistChanges();
+    return reconciliationError;
 }
 
 export function reconcile(context) {

@@ -4,6 +4,7 @@ import { refreshDeviceState } from './deviceState';
 import { handleNotificationAction } from './handleNotificationAction';
 import { handleRegionReport } from './handleRegionReport';
 import { reconcile, runSteps } from './reconcile';
+import { createReminderContext } from './reminderContext';
 import { enqueueTestReminder } from './sendReminders';
 
 // Creates the store and connects it to the OS. The OS calls this with no UI when it starts the app for an event.
@@ -11,18 +12,7 @@ export function startReminders(services) {
     const { eventQueue, lifecycle, locationProvider, notifier } = services;
     const jobQueue = createSerialQueue();
     const store = createAppStore(services, handleCommit);
-    const context = {
-        services,
-        store,
-        // State of this process only.
-        deliveredRequestIds: new Set(),
-        arePermissionsAssumed: true,
-        configuredLanguage: null,
-        scheduledWithExactAlarms: null,
-        isRegionRegistrationStale: false,
-        isWifiStateStale: true,
-        triggersWithRequestedReport: [],
-    };
+    const context = createReminderContext(services, store);
     let queuedReconciliation = null;
 
     // Requests that arrive before the queued run starts share it.
@@ -44,8 +34,15 @@ export function startReminders(services) {
         await reconciliation;
     }
 
-    function runHandler(handler, event) {
-        return runThenReconcile(() => runSteps(context, [refreshDeviceState, () => handler(context, event)]));
+    // The reconciliation after a handler clears its banner, so the handler's error also propagates to the service.
+    async function runHandler(handler, event) {
+        let handlerError = null;
+        await runThenReconcile(async () => {
+            handlerError = await runSteps(context, [refreshDeviceState, () => handler(context, event)]);
+        });
+        if (handlerError) {
+            throw handlerError;
+        }
     }
 
     async function handleCommit(pendingWrite, { isUndo }) {
