@@ -1,5 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-import { Circle, Svg } from 'react-native-svg';
 import { getSupportedTriggerTypes } from '../../helpers/availability';
 import { useAppStore, useStyles } from '../../hooks/appContext';
 import { selectCapabilities } from '../../store/selectors';
@@ -7,8 +6,8 @@ import Icon from '../Icon';
 import { TRIGGER_ICONS } from '../triggers/triggerIcons';
 
 const SIZE = 216;
-const CENTER = SIZE / 2;
 const RING_RADIUS = 92;
+const RING_STYLE = { width: 2 * RING_RADIUS, height: 2 * RING_RADIUS, borderRadius: RING_RADIUS };
 // In a shorter window the full size would push the text under the add button.
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 720;
 const COMPACT_STYLE = { marginVertical: -SIZE / 5, transform: [{ scale: 0.68 }] };
@@ -20,7 +19,7 @@ function getTileTransform(index, tileCount) {
 }
 
 export default function TriggerIllustration() {
-    const { tw, colors } = useStyles();
+    const { tw } = useStyles();
     const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
     const types = getSupportedTriggerTypes(useAppStore(selectCapabilities));
 
@@ -29,17 +28,7 @@ export default function TriggerIllustration() {
             aria-hidden
             style={[tw`items-center justify-center`, { width: SIZE, height: SIZE }, isCompact && COMPACT_STYLE]}
         >
-            <Svg width={SIZE} height={SIZE} style={tw`absolute`}>
-                <Circle
-                    cx={CENTER}
-                    cy={CENTER}
-                    r={RING_RADIUS}
-                    fill="none"
-                    stroke={colors.border}
-                    strokeWidth={2}
-                    strokeDasharray="6 6"
-                />
-            </Svg>
+            <View style={[tw`absolute border-2 border-dashed border-border`, RING_STYLE]} />
             <View style={tw`h-22 w-22 items-center justify-center rounded-full bg-primaryMuted`}>
                 <Icon name="notifications" size={42} color="primary" />
             </View>

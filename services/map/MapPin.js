@@ -1,9 +1,10 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons';
 import { FillLayer, LineLayer, MarkerView, ShapeSource } from '@rnmapbox/maps';
-import { Circle, Path, Svg } from 'react-native-svg';
 import { buildCirclePolygon } from './geometry';
 
-const TEARDROP_PATH = 'M15 0A15 15 0 0 0 0 15c0 9 9 19 15 27c6-8 15-18 15-27A15 15 0 0 0 15 0Z';
-const TIP_ANCHOR = { x: 0.5, y: 1 };
+const PIN_SIZE = 48;
+// The glyph's tip is at 480 of its 512 units.
+const TIP_ANCHOR = { x: 0.5, y: 480 / 512 };
 
 export default function MapPin({ position, radiusM, colors }) {
     return (
@@ -13,10 +14,7 @@ export default function MapPin({ position, radiusM, colors }) {
                 <LineLayer id="radius-outline" style={{ lineColor: colors.circle, lineWidth: 2 }} />
             </ShapeSource>
             <MarkerView coordinate={[position.lng, position.lat]} anchor={TIP_ANCHOR} allowOverlap pointerEvents="none">
-                <Svg width={30} height={42}>
-                    <Path d={TEARDROP_PATH} fill={colors.pin} />
-                    <Circle cx={15} cy={15} r={5.5} fill="white" />
-                </Svg>
+                <Ionicons name="location-sharp" size={PIN_SIZE} color={colors.pin} />
             </MarkerView>
         </>
     );

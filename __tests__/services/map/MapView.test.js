@@ -1,7 +1,7 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons';
 import { setAccessToken, setTelemetryEnabled, StyleURL } from '@rnmapbox/maps';
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
 import { createMapView } from '../../../services/map/createMapView';
 import { buildCirclePolygon, getCircleBounds } from '../../../services/map/geometry';
 import { updateOfflinePack } from '../../../services/map/offlinePack';
@@ -139,8 +139,8 @@ describe('overlays', () => {
     test('draws the pin with its tip on the position', async () => {
         await renderMap({ pin: GYM });
 
-        expect(getProps('MarkerView')).toMatchObject({ coordinate: [-0.12, 51.5], anchor: { x: 0.5, y: 1 } });
-        expect(getProps(Path).fill).toBe(PROPS.colors.pin);
+        expect(getProps('MarkerView')).toMatchObject({ coordinate: [-0.12, 51.5], anchor: { x: 0.5, y: 0.9375 } });
+        expect(getProps(Ionicons).color).toBe(PROPS.colors.pin);
     });
 
     test('draws the radius around the pin', async () => {
