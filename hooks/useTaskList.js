@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import countBy from 'lodash/countBy';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { createTaskIndex, searchIndex } from '../helpers/search';
 import { selectTaskTriggers } from '../store/selectors';
@@ -12,6 +13,17 @@ function useMatchingTasks(tasks, query) {
         [tasks, triggers],
     );
     return useMemo(() => (query ? searchIndex(index, query) : tasks), [index, query, tasks]);
+}
+
+// Adding or removing a row renders every mounted cell, so it waits until the tap has been answered.
+// A change that keeps the row count, such as the end of a drag, must show at once.
+function useListedRows(matchingTasks, status) {
+    const rows = useMemo(
+        () => ({ status, tasks: matchingTasks.filter((task) => task.status === status) }),
+        [matchingTasks, status],
+    );
+    const deferredRows = useDeferredValue(rows);
+    return rows.tasks.length === deferredRows.tasks.length ? rows : deferredRows;
 }
 
 function getEmptyKind({ status, isFiltered, hasTasks }) {
@@ -32,7 +44,8 @@ export function useTaskList() {
     const [query, setQuery] = useState(null);
     const deferredQuery = useDeferredValue(query);
     const matchingTasks = useMatchingTasks(allTasks, deferredQuery);
-    const tasks = useMemo(() => matchingTasks.filter((task) => task.status === status), [matchingTasks, status]);
+    const rows = useListedRows(matchingTasks, status);
+    const counts = useMemo(() => countBy(matchingTasks, 'status'), [matchingTasks]);
 
     const closeSearch = () => setQuery(null);
     useBackHandler(useIsFocused() && query !== null ? closeSearch : null);
@@ -46,15 +59,14 @@ export function useTaskList() {
 
     const isFiltered = Boolean(deferredQuery);
     const hasTasks = allTasks.length > 0;
-    const activeCount = status === 'active' ? tasks.length : matchingTasks.length - tasks.length;
     return {
-        tasks,
+        rows,
         hasTasks,
         status,
         setStatus,
-        counts: { active: activeCount, completed: isFiltered ? matchingTasks.length - activeCount : 0 },
-        emptyKind: getEmptyKind({ status, isFiltered, hasTasks }),
-        canClearCompleted: status === 'completed' && !isFiltered && tasks.length > 0,
+        counts: isFiltered ? counts : { active: counts.active },
+        emptyKind: getEmptyKind({ status: rows.status, isFiltered, hasTasks }),
+        canClearCompleted: rows.status === 'completed' && !isFiltered,
         query,
         setQuery,
         openSearch: () => setQuery(''),

@@ -28,9 +28,11 @@ export function useTriggerSuggestions() {
     const savedPlaces = useAppStore((state) => state.savedPlaces);
     const canReadContacts = useAppStore((state) => state.isCallSmsSupported && state.permissions.contacts);
 
-    const title = useDeferredValue(draft.title);
+    // Null in the first render, which keeps the parsers out of the tap that opens the editor.
+    const title = useDeferredValue(draft.title, null);
     // A new task loads and indexes the contacts at once, so that the first keystroke does not wait for them.
-    const isEnabled = (isNew || title !== initialDraft.title) && draft.triggers.length < MAX_TRIGGERS_PER_TASK;
+    const isEnabled =
+        title !== null && (isNew || title !== initialDraft.title) && draft.triggers.length < MAX_TRIGGERS_PER_TASK;
     const contacts =
         useAsyncResult(isEnabled && canReadContacts ? contactsProvider.getContacts : null).value ?? NO_CONTACTS;
     const ssids = useKnownSsids(isEnabled);

@@ -1,23 +1,22 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useLocale, useStyles } from '../../hooks/appContext';
 import { useTaskEditor } from '../../hooks/useTaskEditor';
 import Banner from '../Banner';
 import Button from '../Button';
-import DestructiveButton from '../DestructiveButton';
 import ScrollColumn from '../ScrollColumn';
 import StackHeader from '../StackHeader';
 import ClearCompletedButton from '../taskList/ClearCompletedButton';
-import CalendarSyncField from './CalendarSyncField';
-import ColorSwatches from './ColorSwatches';
 import ReminderActions from './ReminderActions';
+import TaskOptions from './TaskOptions';
 import TaskTextFields from './TaskTextFields';
-import TriggerSection from './TriggerSection';
 
 export default function TaskEditor({ isPane = false }) {
     const { tw } = useStyles();
     const { t } = useLocale();
     const editor = useTaskEditor();
     const scrollRef = useRef(null);
+    // False in the first render only, so that the editor starts to open before the options are built.
+    const areOptionsMounted = useDeferredValue(true, false);
     const { draft, getError, patchDraft } = editor;
 
     function handleSave() {
@@ -55,27 +54,7 @@ export default function TaskEditor({ isPane = false }) {
                 {editor.hasReminderActions && (
                     <ReminderActions onComplete={editor.handleComplete} onSnooze={editor.handleSnooze} />
                 )}
-                <TriggerSection
-                    triggers={draft.triggers}
-                    isTaskCompleted={editor.isCompleted}
-                    error={getError('fireAt')}
-                />
-                <ColorSwatches value={draft.color} onChange={(color) => patchDraft({ color })} />
-                <CalendarSyncField
-                    value={draft.calendarSync}
-                    hasTimeTrigger={draft.triggers.some(({ type }) => type === 'time')}
-                    onChange={(calendarSync) => patchDraft({ calendarSync })}
-                />
-                {!editor.isNew && (
-                    <DestructiveButton
-                        icon="trash-outline"
-                        label={t('editor.delete')}
-                        title={t('editor.deleteTitle')}
-                        message={t('editor.deleteBody')}
-                        style={tw`self-center`}
-                        onConfirm={editor.handleDelete}
-                    />
-                )}
+                {areOptionsMounted && <TaskOptions editor={editor} />}
             </ScrollColumn>
         </>
     );

@@ -50,8 +50,8 @@ export default function TaskListPane() {
                 <TaskListBanner />
             </View>
             {list.canClearCompleted && <ClearCompletedButton style={tw`-my-1.5 me-2 self-end`} />}
-            {list.tasks.length > 0 ? (
-                <ReorderableTaskList key={list.status} tasks={list.tasks} />
+            {list.rows.tasks.length > 0 ? (
+                <ReorderableTaskList key={list.rows.status} tasks={list.rows.tasks} />
             ) : (
                 <EmptyTaskList kind={list.emptyKind} />
             )}
