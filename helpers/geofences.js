@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { getDistanceM } from './distance';
 
@@ -20,7 +19,10 @@ export function getRegions(triggers) {
 }
 
 export function chooseMonitoredRegions(regions, position) {
-    const getBoundaryDistanceM = (region) => Math.abs(getDistanceM(position, region) - region.radiusM);
-    const rankedRegions = position ? sortBy(regions, getBoundaryDistanceM) : regions;
-    return rankedRegions.slice(0, MAX_MONITORED_REGIONS);
+    const getBoundaryDistanceM = (region) => (position ? Math.abs(getDistanceM(position, region) - region.radiusM) : 0);
+    return regions
+        .map((region) => ({ region, distanceM: getBoundaryDistanceM(region) }))
+        .sort((first, second) => first.distanceM - second.distanceM)
+        .slice(0, MAX_MONITORED_REGIONS)
+        .map(({ region }) => region);
 }

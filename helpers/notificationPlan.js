@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { findNextOccurrence, getOccurrenceDate, parseLocalDateTime, SHORTEST_MONTH_LENGTH } from './recurrence';
 import { getOccurrenceRequestId, getRepeatingRequestId, getSnoozeRequestId } from './timeTriggers';
@@ -51,6 +50,13 @@ function getFirstDatedRequests(triggers, snoozedTasks, now) {
     return [...triggerRequests, ...snoozedTasks.map(createSnoozeRequest)].filter(({ fireAt }) => fireAt > nowIso);
 }
 
+function compareFireTimes(first, second) {
+    if (first.fireAt === second.fireAt) {
+        return 0;
+    }
+    return first.fireAt < second.fireAt ? -1 : 1;
+}
+
 // Chooses the requests that should be pending: repeating ones first, then the earliest dated ones.
 export function planRequests({ triggers, snoozedTasks, canRepeat, now }) {
     const eligibleTriggers = canRepeat ? triggers.filter((trigger) => canUseRepeatingRequest(trigger, now)) : [];
@@ -58,7 +64,7 @@ export function planRequests({ triggers, snoozedTasks, canRepeat, now }) {
     const datedTriggers = triggers.filter((trigger) => !repeatingTriggers.has(trigger));
 
     const requests = [...repeatingTriggers].map(createRepeatingRequest);
-    const candidates = sortBy(getFirstDatedRequests(datedTriggers, snoozedTasks, now), 'fireAt');
+    const candidates = getFirstDatedRequests(datedTriggers, snoozedTasks, now).sort(compareFireTimes);
     while (candidates.length > 0 && requests.length < MAX_PENDING_REQUESTS) {
         const request = candidates.shift();
         requests.push(request);

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { getDistanceM } from './distance';
 import { normalizeText } from './textNormalization';
 
@@ -20,6 +21,9 @@ const KIND_WORDS = {
     [PLACE_KINDS.airport]: createPlaceKey('airport aéroport de du lotnisko مطار 공항 空港'),
 };
 const ALL_KIND_WORDS = new Set(Object.values(KIND_WORDS).join(' ').split(' '));
+
+// The origin stays the same from one keystroke to the next.
+const getSortedTiles = memoizeOne(sortTilesByDistance);
 
 // Also equates "King's" with "Kings" and "St" with "Saint", and ignores the Arabic definite article.
 export function createPlaceKey(name) {
@@ -44,7 +48,7 @@ export function searchPlaces(index, text, origin) {
     if (key === '') {
         return [];
     }
-    const tiles = origin ? sortTilesByDistance(index.tiles, origin) : index.tiles;
+    const tiles = origin ? getSortedTiles(index.tiles, origin) : index.tiles;
     const nameMatches = findMatches(tiles, key);
     const matches = nameMatches.length > 0 ? nameMatches : findQualifiedMatches(index, tiles, key);
     return matches
@@ -61,7 +65,7 @@ export function searchPlaces(index, text, origin) {
 export function findNearbyPlaces(index, origin) {
     let nearest = [];
     let radiusM = NEARBY_RADIUS_M;
-    for (const tile of sortTilesByDistance(index.tiles, origin)) {
+    for (const tile of getSortedTiles(index.tiles, origin)) {
         if (tile.distanceM > radiusM) {
             break;
         }
