@@ -1,6 +1,8 @@
+/* No rule uses :has(), which makes every layout several times slower. */
+
 /* The app's root, and the element that each Modal appends to the body. */
 #root,
-body > div:has([aria-modal]) {
+body > div:not([id], [style], :empty) {
     position: fixed;
     top: var(--screen-top);
     left: var(--screen-left);
@@ -27,30 +29,17 @@ textarea[dir] {
     field-sizing: content;
 }
 
-/* react-native-web draws a small Switch with a teal thumb. These rules give it the shape that it has on a phone. */
-div:has(> [role='switch']) {
-    width: 48px !important;
-    height: 28px !important;
-    justify-content: center;
-}
+/* react-native-web draws a Switch of this size, with a thin track and a teal thumb. A phone draws it as below. */
+div[style='height: 20px; width: 40px;'] {
+    scale: 1.25;
+    margin-inline: 5px;
 
-div:has(> [role='switch']:disabled) {
-    opacity: 0.4;
-}
+    & > :nth-child(1) {
+        height: 100%;
+    }
 
-div:has(> [role='switch']) > :first-child {
-    height: 100% !important;
-    border-radius: 14px !important;
-}
-
-div:has(+ [role='switch']) {
-    width: 22px !important;
-    height: 22px !important;
-    inset: auto !important;
-    margin: 0 3px !important;
-    background-color: #ffffff !important;
-}
-
-div:has(+ [role='switch']:checked) {
-    align-self: flex-end !important;
+    & > :nth-child(2) {
+        scale: 0.8;
+        background-color: #ffffff !important;
+    }
 }

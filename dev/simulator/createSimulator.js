@@ -53,7 +53,7 @@ export function createSimulator() {
     }
 
     async function startDevice() {
-        device.subscribe(throttle(saveSnapshot, SAVE_INTERVAL_MS));
+        device.subscribe(throttle(saveSnapshot, SAVE_INTERVAL_MS, { leading: false }));
         window.addEventListener('pagehide', saveSnapshot);
         if (snapshot === null) {
             await device.setPosition(START_POSITION);
