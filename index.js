@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
-import App from './App';
 import { startReminders } from './reminders/startReminders';
 import { createBackupFiles } from './services/backupFiles';
 import { createCalendarProvider } from './services/calendarProvider';
@@ -55,6 +54,8 @@ const services = {
 const store = startReminders(services);
 
 function Root() {
+    // Required here, so that a background launch does not evaluate the UI and its libraries.
+    const App = require('./App').default;
     return <App services={services} store={store} />;
 }
 
