@@ -154,7 +154,8 @@ function findQualifiedMatches(index, tiles, key) {
 
 function findRows(rows, substring, requiredWords) {
     const matchingRows = [];
-    let offset = requiredWords.every((word) => rows.includes(word)) ? rows.indexOf(substring) : -1;
+    // A search that starts with a space stops at every word, so the tile is first tested without it.
+    let offset = requiredWords.every((word) => rows.includes(word.slice(1))) ? rows.indexOf(substring) : -1;
     while (offset !== -1) {
         const rowEnd = rows.indexOf('\n', offset);
         const row = rows.slice(rows.lastIndexOf('\n', offset), rowEnd);
