@@ -167,7 +167,7 @@ export function createFakeNotifier({ state, isAndroid, appProcess, permissions }
                 request.hasAlarm = false;
             }
         },
-        handleTimeZoneChange() {
+        handleLocalTimeChange() {
             for (const request of getRequests().filter(({ rule }) => rule !== null)) {
                 request.fireAt = getNextOccurrence(request.rule, state.now);
             }

@@ -54,9 +54,15 @@ export function createFakeSystem({ state, isAndroid, appProcess }, fakes) {
     }
 
     function notifyTimeZoneChange() {
-        notifier.handleTimeZoneChange();
+        notifier.handleLocalTimeChange();
         fakes.localization.handleTimeZoneChange();
         eventQueue.enqueueSystemEvent('timeZone');
+    }
+
+    function rewindClock(durationMs) {
+        state.now -= durationMs;
+        notifier.handleLocalTimeChange();
+        eventQueue.enqueueSystemEvent('clock');
     }
 
     function setOnline(isOnline) {
@@ -84,6 +90,7 @@ export function createFakeSystem({ state, isAndroid, appProcess }, fakes) {
             rebootDevice,
             setPermission,
             notifyTimeZoneChange,
+            rewindClock,
             setOnline,
         },
         controls: {

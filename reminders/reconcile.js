@@ -8,11 +8,13 @@ import { reconcilePresentedNotifications } from './reconcilePresentedNotificatio
 import { reconcileScheduledNotifications } from './reconcileScheduledNotifications';
 import { reconcileWakeUp } from './reconcileWakeUp';
 import { reloadAfterTimeZoneChange } from './reloadAfterTimeZoneChange';
+import { rewindAfterClockChange } from './rewindAfterClockChange';
 import { sendReminders } from './sendReminders';
 
 // Whatever shows or registers a reminder comes first. Waiting for a position can take seconds, so it comes late.
 const RECONCILIATION_STEPS = [
     refreshDeviceState,
+    rewindAfterClockChange,
     handleQueuedEvents,
     reconcileScheduledNotifications,
     sendReminders,
