@@ -4,9 +4,15 @@ const FALLBACK_DIGIT_COUNT = 9;
 const LETTER_PATTERN = /\p{L}/u;
 // Address books wrap numbers in invisible bidirectional marks.
 const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
+// After the first digit, a comma, a semicolon or a letter starts an extension or tones, which a caller ID omits.
+const MAIN_NUMBER_PATTERN = /^\P{Nd}*[^,;\p{L}]*/u;
+
+function getMainNumber(phoneNumber) {
+    return phoneNumber.replace(FORMAT_CHARACTER_PATTERN, '').match(MAIN_NUMBER_PATTERN)[0];
+}
 
 function parseE164(phoneNumber, region) {
-    const parsed = parsePhoneNumberFromString(phoneNumber.replace(FORMAT_CHARACTER_PATTERN, ''), region ?? undefined);
+    const parsed = parsePhoneNumberFromString(getMainNumber(phoneNumber), region ?? undefined);
     return parsed?.isValid() ? parsed.number : null;
 }
 
@@ -16,7 +22,7 @@ export function normalizePhoneNumber(phoneNumber, region) {
 }
 
 function getFallbackDigits(phoneNumber) {
-    return parseDigits(phoneNumber).slice(-FALLBACK_DIGIT_COUNT);
+    return parseDigits(getMainNumber(phoneNumber)).slice(-FALLBACK_DIGIT_COUNT);
 }
 
 // Gives a predicate over stored numbers, so that the event's number is parsed once.

@@ -12,6 +12,11 @@ describe('createPhoneNumberMatcher', () => {
         ['the last 9 digits without a region', '512345678', '+48512345678', null],
         ['the last 9 digits of an invalid event number', '9999512345678', '+48512345678', 'PL'],
         ['the last 9 digits of an invalid stored number', '+48512345678', '512 345 678', 'US'],
+        ['a stored number with pauses and tones', '+48512345678', '512345678,,1,,22#', 'PL'],
+        ['a dialled number with pauses and tones', '512345678,,1,2', '+48512345678', 'PL'],
+        ['a stored number with a Polish extension', '+48221234567', '22 123 45 67 w. 12', 'PL'],
+        ['a stored number with a French extension', '+33142685300', '01 42 68 53 00 poste 12', 'FR'],
+        ['a stored number after a label', '+48512345678', 'tel. 512 345 678', 'PL'],
         ['equal short codes', '80 80', '8080', 'PL'],
     ])('matches %s', (_, eventNumber, storedNumber, region) => {
         expect(createPhoneNumberMatcher(eventNumber, region)(storedNumber)).toBe(true);
