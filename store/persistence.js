@@ -1,6 +1,7 @@
 import differenceBy from 'lodash/differenceBy';
 import union from 'lodash/union';
 import { indexById, removeRecords } from '../helpers/records';
+import { runEach } from '../helpers/runEach';
 import { createSerialQueue } from '../helpers/serialQueue';
 import { sortTasks } from '../helpers/taskOrder';
 import {
@@ -45,10 +46,13 @@ export function createPersistence({ storage, clock }, set, get) {
     }
 
     async function readCollections() {
+        // A rejected read does not stop the others, so "Start over" can back up every readable value.
+        await runEach(COLLECTION_NAMES, async (name) => {
+            unloadedTexts.set(name, await storage.getItem(getStorageKey(name)));
+        });
         const collections = {};
         const statuses = {};
         for (const name of COLLECTION_NAMES) {
-            unloadedTexts.set(name, await storage.getItem(getStorageKey(name)));
             const { status, data } = parseCollection(name, unloadedTexts.get(name));
             collections[name] = name === 'tasks' ? sortTasks(data) : data;
             statuses[name] = status;
