@@ -40,6 +40,11 @@ export function getLocalFireAt(trigger) {
         : getOccurrenceDate(trigger, trigger.occurrenceIndex).toISOString();
 }
 
+// A move east can skip the local time of an occurrence. Once a later occurrence has elapsed, that one replaces it.
+export function mayHaveSkippedOccurrence(trigger, now) {
+    return getLocalFireAt(trigger) < trigger.fireAt && getOccurrenceDate(trigger, trigger.occurrenceIndex + 1) > now;
+}
+
 // Gives the latest elapsed occurrence, and the changes that move the trigger past it.
 export function advanceTimeTrigger(trigger, now) {
     if (trigger.repeat === 'none') {

@@ -1,7 +1,14 @@
+import difference from 'lodash/difference';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
-import { advanceTimeTrigger, getLocalFireAt, getRepeatingRequestId, getSnoozeRequestId } from '../helpers/timeTriggers';
+import {
+    advanceTimeTrigger,
+    getLocalFireAt,
+    getRepeatingRequestId,
+    getSnoozeRequestId,
+    mayHaveSkippedOccurrence,
+} from '../helpers/timeTriggers';
 import { selectLocale } from '../locales/locale';
 import { getTimeBody } from '../locales/notificationText';
 import { selectScheduledTriggers, selectSnoozedTasks } from '../store/selectors';
@@ -91,17 +98,24 @@ function resetRequestsAfterBoot({ services, store }) {
     }
 }
 
-function moveRepeatsToLocalTime(state) {
+function moveRepeatsToLocalTime({ store, deliveredRequestIds }, now) {
+    const state = store.getState();
     const staleTriggers = selectScheduledTriggers(state).filter(
         (trigger) => trigger.fireAt !== getLocalFireAt(trigger),
     );
+    // A repeating request stays pending when it skips an occurrence, so it does not prove that delivery.
+    const unprovenIds = staleTriggers
+        .filter((trigger) => mayHaveSkippedOccurrence(trigger, now))
+        .map(getRepeatingRequestId)
+        .filter((id) => !deliveredRequestIds.has(id));
+    state.patchRuntimeState({ scheduledRequestIds: difference(state.runtimeState.scheduledRequestIds, unprovenIds) });
     state.patchTriggers(staleTriggers.map((trigger) => ({ id: trigger.id, fireAt: getLocalFireAt(trigger) })));
 }
 
 // Moves time triggers and snoozes past the clock, and queues one reminder for each task that the OS did not remind of.
 export function processElapsedOccurrences(context, snapshot) {
     resetRequestsAfterBoot(context);
-    moveRepeatsToLocalTime(context.store.getState());
+    moveRepeatsToLocalTime(context, snapshot.now);
 
     const state = context.store.getState();
     const [occurrences, blockedOccurrences] = partition(

@@ -1,4 +1,5 @@
 import isMatch from 'lodash/isMatch';
+import union from 'lodash/union';
 import { planRequests } from '../helpers/notificationPlan';
 import { indexById } from '../helpers/records';
 import { runEach } from '../helpers/runEach';
@@ -34,8 +35,14 @@ function getExpectedRequests({ services, store }, now) {
     });
 }
 
-function scheduleRequest(notifier, { id, dueAt, pattern, payload }) {
-    return pattern ? notifier.scheduleRepeating(id, pattern, payload) : notifier.schedule(id, dueAt, payload);
+async function scheduleRequest({ services: { clock, notifier }, store }, { id, dueAt, pattern, payload }) {
+    await (pattern ? notifier.scheduleRepeating(id, pattern, payload) : notifier.schedule(id, dueAt, payload));
+    // iOS can suspend the app until after dueAt. A repeating request then starts with the following occurrence.
+    if (pattern && dueAt <= clock.getNow()) {
+        return;
+    }
+    const { runtimeState, patchRuntimeState } = store.getState();
+    patchRuntimeState({ scheduledRequestIds: union(runtimeState.scheduledRequestIds, [id]).sort() });
 }
 
 // iOS can deliver a dated request slightly before its time.
@@ -73,7 +80,7 @@ async function cancelObsoleteRequests(context, requests, pendingPayloadsById) {
 
 async function scheduleMissingRequests(context, requests, pendingPayloadsById) {
     const { services, store } = context;
-    const { permissions, patchRuntimeState } = store.getState();
+    const { permissions } = store.getState();
     if (!permissions.notifications) {
         return;
     }
@@ -84,16 +91,8 @@ async function scheduleMissingRequests(context, requests, pendingPayloadsById) {
         .filter(({ id, payload }) => areAlarmsStale || !isMatch(pendingPayloadsById.get(id), payload))
         .filter((request) => !wasDeliveredEarly(context, request));
 
-    const scheduledIds = new Set(store.getState().runtimeState.scheduledRequestIds);
-    try {
-        await runEach(missingRequests, async (request) => {
-            await scheduleRequest(services.notifier, request);
-            scheduledIds.add(request.id);
-        });
-        context.scheduledWithExactAlarms = permissions.exactAlarms;
-    } finally {
-        patchRuntimeState({ scheduledRequestIds: [...scheduledIds].sort() });
-    }
+    await runEach(missingRequests, (request) => scheduleRequest(context, request));
+    context.scheduledWithExactAlarms = permissions.exactAlarms;
 }
 
 // One snapshot serves all steps, so every occurrence is either processed as elapsed or planned as upcoming.
