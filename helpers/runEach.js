@@ -12,3 +12,8 @@ export async function runEach(items, callback) {
         throw errors[0];
     }
 }
+
+// Calls every step in order, also after a failure, and then throws the first error.
+export function runAll(steps) {
+    return runEach(steps, (runStep) => runStep());
+}

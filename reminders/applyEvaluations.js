@@ -31,7 +31,7 @@ function getTriggerPatch({ trigger, changes, outcome, occurredAt }) {
 }
 
 // An evaluation is a rule's result for one trigger and one event: { trigger, changes, isMatch, suppression }.
-// Triggers are joined by OR, so one event gives a task at most one reminder and one history entry.
+// Triggers are joined by OR, so an event causes at most one reminder and one history entry per task.
 export function applyEvaluations(store, evaluations, event) {
     const state = store.getState();
     const capabilities = selectCapabilities(state);

@@ -1,3 +1,4 @@
+import { runAll } from '../helpers/runEach';
 import { getCompletionPatch } from '../helpers/taskStatus';
 import { getPresetDate } from '../helpers/timePresets';
 import { selectTask } from '../store/selectors';
@@ -24,13 +25,13 @@ function applyAction({ services, store }, { key, action, taskId }) {
     }
 }
 
+// Background delivery ran no JavaScript, so it is recorded before the action deactivates the trigger.
+async function recordDeliveries(context) {
+    processElapsedOccurrences(context, await readNotificationSnapshot(context));
+}
+
 export async function handleNotificationAction(context, response) {
-    try {
-        // Background delivery ran no JavaScript, so it is recorded before the action deactivates the trigger.
-        processElapsedOccurrences(context, await readNotificationSnapshot(context));
-    } finally {
-        applyAction(context, response);
-    }
+    await runAll([() => recordDeliveries(context), () => applyAction(context, response)]);
     // Android leaves the notification in place after a button press. It stays while the action is not stored.
     if (await context.store.getState().persistChanges()) {
         await context.services.notifier.dismiss(response.notificationId);

@@ -30,6 +30,7 @@ async function registerRegions(context, regions) {
     const awaitingTriggers = findTriggersAwaitingState(context).filter((trigger) =>
         monitoredIds.includes(getRegionId(trigger)),
     );
+    // A new trigger can share a registered region. Registering again makes the OS report that region's state.
     const needsReport = difference(awaitingTriggers, context.triggersWithRequestedReport).length > 0;
     const isStale = context.isRegionRegistrationStale && regions.length > 0;
     if (isStale || needsReport || xor(monitoredIds, registeredIds).length > 0) {

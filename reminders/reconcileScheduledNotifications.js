@@ -2,7 +2,7 @@ import isMatch from 'lodash/isMatch';
 import union from 'lodash/union';
 import { planRequests } from '../helpers/notificationPlan';
 import { indexById } from '../helpers/records';
-import { runEach } from '../helpers/runEach';
+import { runAll, runEach } from '../helpers/runEach';
 import { selectLocale } from '../locales/locale';
 import { getTimeBody } from '../locales/notificationText';
 import { selectScheduledTriggers, selectSnoozedTasks, selectTask } from '../store/selectors';
@@ -63,7 +63,8 @@ async function cancelObsoleteRequests(context, requests, pendingPayloadsById) {
     const keptRequests = requests.filter(
         (request) => pendingPayloadsById.has(request.id) || wasDeliveredEarly(context, request),
     );
-    // Without permission the requests stay pending, in case it is granted while the app is closed, but prove nothing.
+    // Without permission the requests stay pending, in case it is granted while the app is closed.
+    // The OS may suppress them until then, so none is listed as evidence of a delivery.
     patchRuntimeState({
         scheduledRequestIds: permissions.notifications ? keptRequests.map(({ id }) => id).sort() : [],
     });
@@ -102,6 +103,11 @@ export async function reconcileScheduledNotifications(context) {
 
     const requests = getExpectedRequests(context, snapshot.now);
     const pendingPayloadsById = indexById(snapshot.pendingPayloads);
-    const steps = [configureNotifier, sendReminders, cancelObsoleteRequests, scheduleMissingRequests];
-    await runEach(steps, (runStep) => runStep(context, requests, pendingPayloadsById));
+    await runAll([
+        () => configureNotifier(context),
+        // An elapsed request is cancelled only after its reminder has been shown.
+        () => sendReminders(context),
+        () => cancelObsoleteRequests(context, requests, pendingPayloadsById),
+        () => scheduleMissingRequests(context, requests, pendingPayloadsById),
+    ]);
 }

@@ -18,7 +18,8 @@ export async function reconcileWakeUp({ services: { clock, lifecycle }, store },
         ...selectSnoozedTasks(state).map(({ snoozedUntil }) => snoozedUntil),
         ...(needsRetry ? [addMinutes(now, RETRY_DELAY_MINUTES).toISOString()] : []),
     ];
-    // A time that elapsed during this run needs its wake-up. One that this run could not process would cause a loop.
+    // An elapsed dueAt causes an immediate wake-up. That suits one that elapsed during this run, but would loop
+    // for one that this run could not process.
     const canProcessElapsed = state.permissions.notifications && !hasFailedStep;
     const earliestDueAt = addSeconds(now, -WAKE_UP_DELAY_SECONDS).toISOString();
     const nextDueAt = min(dueTimes.filter((dueAt) => canProcessElapsed || dueAt > earliestDueAt));

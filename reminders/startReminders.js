@@ -24,7 +24,8 @@ export function startReminders(services) {
         return queuedReconciliation;
     }
 
-    // Reconciliation is queued when the job ends, so events that are already waiting run before it.
+    // Reconciliation is queued at the end of the job: events that are already waiting run before it,
+    // and jobQueue is not idle between the two.
     async function runThenReconcile(job) {
         let reconciliation;
         await jobQueue.enqueue(async () => {
@@ -34,7 +35,7 @@ export function startReminders(services) {
         await reconciliation;
     }
 
-    // The reconciliation after a handler clears its banner, so the handler's error also propagates to the service.
+    // The next reconciliation clears reconciliationError, so the handler's error is also thrown to the service.
     async function runHandler(handler, event) {
         let handlerError = null;
         await runThenReconcile(async () => {
