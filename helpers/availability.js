@@ -13,7 +13,7 @@ export const PERMISSION_NAMES = [
     'calendar',
 ];
 
-// These apply while the status is unknown, so that a failed read does not silence a reminder.
+// These apply while the status is unknown, so that a failed read does not suppress a reminder.
 export const ASSUMED_PERMISSIONS = Object.fromEntries(PERMISSION_NAMES.map((name) => [name, true]));
 
 // A missing prerequisite makes a trigger unavailable. Reading an SSID counts as location access.

@@ -3,7 +3,7 @@ import { getDistanceM } from './distance';
 
 const INITIAL_REPORT_TIMEOUT_MS = minutesToMilliseconds(1);
 const MAX_FIX_AGE_MS = minutesToMilliseconds(1);
-const UNCONFIRMED_EXIT_SILENCE_MS = minutesToMilliseconds(10);
+const UNCONFIRMED_EXIT_COOLDOWN_MS = minutesToMilliseconds(10);
 const MAX_RELIABLE_ACCURACY_M = 50;
 
 export function isAwaitingInitialState(trigger, now) {
@@ -27,16 +27,21 @@ function isExitUnconfirmed(trigger, position, now) {
     );
 }
 
-function isWithinSilence(startedAt, now) {
-    return startedAt !== null && now - new Date(startedAt) < UNCONFIRMED_EXIT_SILENCE_MS;
+function isCooldownActive(startedAt, now) {
+    return startedAt !== null && now - new Date(startedAt) < UNCONFIRMED_EXIT_COOLDOWN_MS;
 }
 
 function evaluateEntry(trigger, now) {
     if (trigger.direction === 'leave') {
         return { trigger, changes: { insideNow: true, state: 'armed' }, isMatch: false };
     }
-    const isSilent = trigger.lastFiredAt !== null && isWithinSilence(trigger.unconfirmedExitAt, now);
-    return { trigger, changes: { insideNow: true }, isMatch: true, suppression: isSilent ? 'unconfirmedExit' : null };
+    const isSuppressed = trigger.lastFiredAt !== null && isCooldownActive(trigger.unconfirmedExitAt, now);
+    return {
+        trigger,
+        changes: { insideNow: true },
+        isMatch: true,
+        suppression: isSuppressed ? 'unconfirmedExit' : null,
+    };
 }
 
 function evaluateExit(trigger, position, now) {
@@ -45,8 +50,13 @@ function evaluateExit(trigger, position, now) {
         const unconfirmedExitAt = isUnconfirmed ? now.toISOString() : null;
         return { trigger, changes: { insideNow: false, state: 'armed', unconfirmedExitAt }, isMatch: false };
     }
-    const isSilent = isUnconfirmed && isWithinSilence(trigger.lastFiredAt, now);
-    return { trigger, changes: { insideNow: false }, isMatch: true, suppression: isSilent ? 'unconfirmedExit' : null };
+    const isSuppressed = isUnconfirmed && isCooldownActive(trigger.lastFiredAt, now);
+    return {
+        trigger,
+        changes: { insideNow: false },
+        isMatch: true,
+        suppression: isSuppressed ? 'unconfirmedExit' : null,
+    };
 }
 
 // The OS reports a state, and repeats it on each registration, so only a change of insideNow is a transition.

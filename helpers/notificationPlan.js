@@ -4,7 +4,7 @@ import { getOccurrenceRequestId, getRepeatingRequestId, getSnoozeRequestId } fro
 
 // iOS keeps 64 pending requests and drops the rest without an error.
 const MAX_PENDING_REQUESTS = 60;
-// One dated request must remain, to tell the user when the plan runs out.
+// One dated request must remain, because the last request of a truncated plan asks the user to open the app.
 const MAX_REPEATING_REQUESTS = MAX_PENDING_REQUESTS - 1;
 
 // A repeating request has no start date, and it skips the months that lack its day.

@@ -25,7 +25,7 @@ function getFallbackDigits(phoneNumber) {
     return parseDigits(getMainNumber(phoneNumber)).slice(-FALLBACK_DIGIT_COUNT);
 }
 
-// Gives a predicate over stored numbers, so that the event's number is parsed once.
+// Returns a predicate over stored numbers, so that the event's number is parsed once.
 export function createPhoneNumberMatcher(eventNumber, region) {
     const eventDigits = getFallbackDigits(eventNumber);
     if (eventDigits === '' || LETTER_PATTERN.test(eventNumber)) {

@@ -45,7 +45,7 @@ export function mayHaveSkippedOccurrence(trigger, now) {
     return getLocalFireAt(trigger) < trigger.fireAt && getOccurrenceDate(trigger, trigger.occurrenceIndex + 1) > now;
 }
 
-// Gives the latest elapsed occurrence, and the changes that move the trigger past it.
+// Returns the latest elapsed occurrence, and the changes that move the trigger past it.
 export function advanceTimeTrigger(trigger, now) {
     if (trigger.repeat === 'none') {
         return {

@@ -24,7 +24,6 @@ export default function InlineDateTimePicker({
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={value}
-
             locale={addHourCycle(languageTag, uses24HourClock)}
             themeVariant={colorScheme}
             accentColor={accentColor}

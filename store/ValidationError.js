@@ -9,7 +9,7 @@ export class ValidationError extends Error {
     }
 }
 
-// Gives the ValidationError that action throws, or null. Any other error propagates.
+// Returns the ValidationError that action throws, or null. Any other error propagates.
 export function catchValidationError(action) {
     try {
         action();

@@ -36,7 +36,7 @@ export function createAppStore(services, onCommit) {
     return createStore((set, get) => {
         const persistence = createPersistence(services, set, get);
 
-        // The state changes synchronously. The promise resolves once storage and the OS have followed.
+        // The state changes synchronously. The promise resolves after the write and the reconciliation.
         function commit(changes, { isUndo = false } = {}) {
             const loadStatus = changes.loadStatus ?? get().loadStatus;
             if (loadStatus !== 'ready') {

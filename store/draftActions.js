@@ -7,6 +7,7 @@ import { assertCollectionsFit } from './collections';
 import { findPastTimeError, parseDraft, taskDraftSchema } from './draftSchemas';
 import { selectNextSortIndex, selectTask, selectTaskTriggers } from './selectors';
 
+// True when one time was removed and another added, as in an edit. Only that cancels a snooze.
 function isTimeReplaced(previousTriggers, triggers) {
     const getSchedule = ({ startLocalDateTime, repeat }) => `${startLocalDateTime} ${repeat}`;
     const hasOtherTime = (first, second) =>

@@ -90,10 +90,8 @@ export const taskDraftSchema = v.object({
     triggers: v.optional(v.pipe(v.array(triggerDraftSchema), v.maxLength(MAX_TRIGGERS_PER_TASK)), []),
 });
 
-export const placeNameSchema = v.object({ name: createLineSchema(MAX_PLACE_NAME_LENGTH) });
-
 export const placeDraftSchema = v.object({
-    ...placeNameSchema.entries,
+    name: createLineSchema(MAX_PLACE_NAME_LENGTH),
     address: v.optional(v.string(), ''),
     ...coordinateEntries,
 });

@@ -12,7 +12,7 @@ import {
     serializeCollection,
 } from './collections';
 
-const ALWAYS_BACKED_UP = ['tasks', 'triggers'];
+const NAMES_IN_EVERY_BACKUP = ['tasks', 'triggers'];
 
 // A kill between two writes can leave records whose task was never written, or is already deleted.
 function removeOrphans({ tasks, triggers, history }) {
@@ -23,22 +23,21 @@ function removeOrphans({ tasks, triggers, history }) {
 
 // No stored task may lack its triggers, so they are written before a new task and removed after a deleted one.
 function getWriteOrder(storedTasks = [], tasks) {
-    if (tasks.length >= storedTasks.length) {
-        return COLLECTION_NAMES;
-    }
-    const storedTasksById = indexById(storedTasks);
-    return tasks.every(({ id }) => storedTasksById.has(id)) ? union(['tasks'], COLLECTION_NAMES) : COLLECTION_NAMES;
+    const isOnlyDeletion = tasks.length < storedTasks.length && differenceBy(tasks, storedTasks, 'id').length === 0;
+    return isOnlyDeletion ? union(['tasks'], COLLECTION_NAMES) : COLLECTION_NAMES;
 }
 
 export function createPersistence({ storage, clock }, set, get) {
     const writeQueue = createSerialQueue();
+    // The data that storage holds for each name, compared by reference. A missing name is always written.
     const storedCollections = {};
-    const unloadedTexts = new Map();
+    // The stored text for each name, until the load has succeeded or the text has been copied to a backup key.
+    const textsToBackUp = new Map();
 
     async function backUpTexts(names) {
         const timestamp = clock.getNow().toISOString();
         for (const name of names) {
-            const text = unloadedTexts.get(name);
+            const text = textsToBackUp.get(name);
             if (typeof text === 'string') {
                 await storage.setItem(`${getStorageKey(name)}.backup.${timestamp}`, text);
             }
@@ -48,12 +47,12 @@ export function createPersistence({ storage, clock }, set, get) {
     async function readCollections() {
         // A rejected read does not stop the others, so "Start over" can back up every readable value.
         await runEach(COLLECTION_NAMES, async (name) => {
-            unloadedTexts.set(name, await storage.getItem(getStorageKey(name)));
+            textsToBackUp.set(name, await storage.getItem(getStorageKey(name)));
         });
         const collections = {};
         const statuses = {};
         for (const name of COLLECTION_NAMES) {
-            const { status, data } = parseCollection(name, unloadedTexts.get(name));
+            const { status, data } = parseCollection(name, textsToBackUp.get(name));
             collections[name] = name === 'tasks' ? sortTasks(data) : data;
             statuses[name] = status;
         }
@@ -64,13 +63,13 @@ export function createPersistence({ storage, clock }, set, get) {
         const corruptNames = COLLECTION_NAMES.filter((name) => statuses[name] === 'corrupt');
         const repairs = removeOrphans(collections);
         if (corruptNames.length > 0) {
-            await backUpTexts(union(ALWAYS_BACKED_UP, corruptNames));
+            await backUpTexts(union(NAMES_IN_EVERY_BACKUP, corruptNames));
             repairs.runtimeState = { ...collections.runtimeState, hasRecoveryNotice: true };
         }
         for (const name of COLLECTION_NAMES) {
             storedCollections[name] = statuses[name] === 'valid' ? collections[name] : undefined;
         }
-        unloadedTexts.clear();
+        textsToBackUp.clear();
         return { ...collections, ...repairs, loadStatus: 'ready' };
     }
 
@@ -103,7 +102,7 @@ export function createPersistence({ storage, clock }, set, get) {
         try {
             // After "Start over", whatever could be read is copied before it is overwritten.
             await backUpTexts(COLLECTION_NAMES);
-            unloadedTexts.clear();
+            textsToBackUp.clear();
             await writePendingMessages(state.runtimeState);
             for (const name of getWriteOrder(storedCollections.tasks, state.tasks)) {
                 await writeCollection(name, state[name]);

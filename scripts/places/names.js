@@ -3,7 +3,7 @@ import additionalNames from './additionalNames.json';
 
 const ARAB_COUNTRY_CODES = 'AE BH DJ DZ EG EH IQ JO KM KW LB LY MA MR OM PS QA SA SD SO SY TN YE'.split(' ');
 
-// GeoNames does not tag alternate names with a language, so the alphabet stands in for it.
+// GeoNames does not tag alternate names with a language, so it is inferred from the script.
 // The Arabic range excludes the letters that only Persian and Urdu use.
 const ARABIC_PATTERN = /^[\u0621-\u0652 ]+$/;
 const HANGUL_PATTERN = /^[\p{Script=Hangul} ]+$/u;

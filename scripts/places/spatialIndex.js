@@ -2,7 +2,7 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-// Returns a function that gives the places of origin's country within radiusKm, nearest first.
+// Returns a function that lists the places of origin's country within radiusKm, nearest first.
 export function createNeighborFinder(places) {
     const tree = new KDBush(places.length);
     places.forEach(({ lat, lng }) => tree.add(lng, lat));
