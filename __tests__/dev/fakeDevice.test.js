@@ -65,7 +65,7 @@ describe('permissions', () => {
     test.each([
         ['android', ['denied', 'denied', 'blocked']],
         ['ios', ['denied', 'blocked', 'blocked']],
-    ])('on %s, three refused requests give %j', async (platform, expectedResults) => {
+    ])('on %s, three refused requests return %j', async (platform, expectedResults) => {
         const { device, services } = await launchRecordingApp(platform);
         await device.setPermission('calendar', 'undetermined');
         device.setPromptResponse('calendar', 'denied');

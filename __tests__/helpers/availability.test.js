@@ -6,7 +6,7 @@ describe('getSupportedTriggerTypes', () => {
     test.each([
         ['android', ['time', 'location', 'contact', 'wifi']],
         ['ios', ['time', 'location', 'wifi']],
-    ])('on %s gives %j', async (platform, expectedTypes) => {
+    ])('on %s returns %j', async (platform, expectedTypes) => {
         const device = await launchEmptyApp({ platform });
 
         expect(getSupportedTriggerTypes(selectCapabilities(getAppState(device)))).toEqual(expectedTypes);

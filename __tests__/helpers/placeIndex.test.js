@@ -63,12 +63,12 @@ describe('searchPlaces', () => {
             ['دبي', 'دبي', 'United Arab Emirates'],
             ['الاسكندرية', 'الإسكندرية', 'Egypt'],
             ['New York', 'New York City', 'United States'],
-        ])('%s gives %s first', (text, name, addressPart) => {
+        ])('%s returns %s first', (text, name, addressPart) => {
             expect(findFirstPlace(text, origin)).toMatchObject({ name, address: expect.stringContaining(addressPart) });
         });
     });
 
-    test('gives the name, address and position of a place', () => {
+    test('returns the name, address and position of a place', () => {
         expect(findFirstPlace('krakow glowny')).toEqual({
             name: 'Kraków Główny',
             address: 'Lesser Poland, Poland',
@@ -80,7 +80,7 @@ describe('searchPlaces', () => {
     test.each([
         ['Paris', ORIGINS.Paris, 'Île-de-France, France'],
         ['Montreal', { lat: 45.5, lng: -73.57 }, 'Quebec, Canada'],
-    ])('gives the nearer Saint-Lazare first in %s', (_, origin, expectedAddress) => {
+    ])('returns the nearer Saint-Lazare first in %s', (_, origin, expectedAddress) => {
         expect(findFirstPlace('saint lazare', origin).address).toBe(expectedAddress);
     });
 
@@ -116,7 +116,7 @@ describe('searchPlaces', () => {
         expect(searchPlaces(index, 'par', ORIGINS.Chicago).map(({ name }) => name)).toContain('Par');
     });
 
-    test('gives at most 20 places', () => {
+    test('returns at most 20 places', () => {
         expect(searchPlaces(index, 'a', ORIGINS.Paris)).toHaveLength(20);
     });
 
@@ -127,7 +127,7 @@ describe('searchPlaces', () => {
 
 describe('findNearbyPlaces', () => {
     test.each([...Object.entries(ORIGINS), ['the Tatras', { lat: 49.25, lng: 19.95 }]])(
-        'gives the nearest 20 places within 25 km of %s',
+        'returns the nearest 20 places within 25 km of %s',
         (_, origin) => {
             const expectedDistances = ROWS.map(([, lat, lng]) =>
                 getDistanceM(origin, { lat: Number(lat), lng: Number(lng) }),

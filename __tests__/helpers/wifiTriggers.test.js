@@ -6,7 +6,7 @@ describe('findCaseVariant', () => {
         ['labnet', ['LabNet', 'labnet'], null],
         ['lab', ['LabNet'], null],
         ['labnet', [], null],
-    ])('for %p among %j gives %p', (typedSsid, visibleSsids, expectedSsid) => {
+    ])('for %p among %j returns %p', (typedSsid, visibleSsids, expectedSsid) => {
         expect(findCaseVariant(typedSsid, visibleSsids)).toBe(expectedSsid);
     });
 });

@@ -29,7 +29,7 @@ describe('an edit at 08:30 of a trigger armed at 08:00', () => {
         [{ enabled: true }, '08:30', buildWifiTrigger({ enabled: false })],
         [{ label: 'Flat' }, '08:00', buildLocationTrigger()],
         [{ displayName: 'Dana Nowak' }, '08:00', buildContactTrigger()],
-    ])('with the change %j gives armedAt %s', async (changes, expectedTime, trigger) => {
+    ])('with the change %j sets armedAt to %s', async (changes, expectedTime, trigger) => {
         const { device, taskId } = await launchAppWithTask({ triggers: [trigger] });
         await advanceTimeTo(device, toInstant('08:30'));
 

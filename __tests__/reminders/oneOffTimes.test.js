@@ -124,7 +124,7 @@ describe.each(PLATFORMS)('a one-off time trigger on %s', (platform) => {
 });
 
 describe('an elapsed request that is still pending on Android', () => {
-    test('gives one reminder when the app opens before an inexact alarm', async () => {
+    test('delivers one reminder when the app opens before an inexact alarm', async () => {
         const device = await launchEmptyApp();
         await device.setPermission('exactAlarms', 'blocked');
         await addTask(device, { triggers: [buildTimeTrigger()] });

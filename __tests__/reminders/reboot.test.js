@@ -96,7 +96,7 @@ describe('after a reboot on Android only', () => {
         expect(getDeliveryTimes(device)).toEqual([toInstant('10:00'), '2027-02-02T08:00:00.000Z']);
     });
 
-    test('a discarded alarm survives a kill during the first run', async () => {
+    test('a discarded alarm is shown after a kill during the first run', async () => {
         const { device } = await launchAppWithTask({ triggers: [buildTimeTrigger()] });
         device.killAppBeforeCall('notifier.show');
 

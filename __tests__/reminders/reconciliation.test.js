@@ -137,7 +137,7 @@ describe.each(PLATFORMS)('several triggers on one task on %s', (platform) => {
         expect(device.getPresentedNotifications()).toMatchObject([{ deliveredAt: toInstant('09:00') }]);
     });
 
-    test('give one reminder when one event matches two of them', async () => {
+    test('deliver one reminder when one event matches two of them', async () => {
         const draft = { triggers: [buildWifiTrigger(), buildWifiTrigger()] };
         const { device } = await launchAppWithTask(draft, { platform });
 

@@ -67,7 +67,7 @@ describe.each(PLATFORMS)('a reminder snoozed at 14:00 on %s', (platform) => {
         expect(getDeliveryTimes(device)).toEqual(['14:00', time].map(toInstant));
     });
 
-    test('survives an edit of the title', async () => {
+    test('is unchanged by an edit of the title', async () => {
         await editTask(device, taskId, { title: 'Buy bread' });
 
         expect(device.getScheduledNotifications()).toMatchObject([{ title: 'Buy bread', fireAt: toInstant('14:15') }]);

@@ -33,14 +33,17 @@ describe('an arrive trigger that fired at 18:00 and gets an exit at 23:00', () =
         [320, 300, '23:09:59'],
         [790, 300, '23:02'],
         [250, 51, '23:02'],
-    ])('stays silent after a fix at %i m with accuracy %i m and a return at %s', async (distanceM, accuracyM, time) => {
-        await device.setPosition(buildPosition(distanceM, accuracyM));
+    ])(
+        'does not fire after a fix at %i m with accuracy %i m and a return at %s',
+        async (distanceM, accuracyM, time) => {
+            await device.setPosition(buildPosition(distanceM, accuracyM));
 
-        await advanceTimeTo(device, toInstant(time));
-        await device.setPosition(INSIDE);
+            await advanceTimeTo(device, toInstant(time));
+            await device.setPosition(INSIDE);
 
-        expect(getDeliveryTimes(device)).toEqual([toInstant('18:00')]);
-    });
+            expect(getDeliveryTimes(device)).toEqual([toInstant('18:00')]);
+        },
+    );
 
     test.each([
         [320, 300, '23:10:01'],

@@ -108,7 +108,7 @@ describe.each(PLATFORMS)('a Wi-Fi trigger created while connected on %s', (platf
         expect(getDeliveryTimes(device)).toEqual([toInstant('09:00')]);
     });
 
-    test('stays silent when its SSID is edited to the current network', async () => {
+    test('does not fire when its SSID is edited to the current network', async () => {
         const { device, taskId } = await launchAppWithTask(WIFI_DRAFT, { platform });
         await device.connectWifi('Library');
 

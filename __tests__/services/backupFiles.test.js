@@ -33,12 +33,18 @@ jest.mock('expo-file-system', () => {
 const { shareFile, pickFile } = createBackupFiles();
 
 describe('shareFile', () => {
-    test('shares a JSON file that contains the text', async () => {
+    test('shares the file from the cache directory as JSON', async () => {
         await shareFile('backup.json', '{"tasks":[]}');
 
         const [uri, options] = shareAsync.mock.lastCall;
         expect(uri).toBe('file:///cache/backup.json');
         expect(options).toEqual({ mimeType: 'application/json', UTI: 'public.json' });
+    });
+
+    test('writes the text to the shared file', async () => {
+        await shareFile('backup.json', '{"tasks":[]}');
+
+        const [uri] = shareAsync.mock.lastCall;
         expect(await new File(uri).text()).toBe('{"tasks":[]}');
     });
 

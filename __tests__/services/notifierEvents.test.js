@@ -46,7 +46,7 @@ describe('onAction', () => {
         expect(handler.mock.calls).toMatchObject([[{ taskId: null }]]);
     });
 
-    test('gives each delivery of a repeating request its own key', () => {
+    test('assigns each delivery of a repeating request its own key', () => {
         createNotifier().onAction(handler);
 
         emitResponse({ date: 1801468800 });
@@ -81,7 +81,7 @@ if (Platform.OS === 'android') {
             expect(handler.mock.calls).toMatchObject([[{ action: 'done', taskId: 'task-1' }]]);
         });
 
-        test('gives a response the same key in the task and in the listener', async () => {
+        test('assigns a response the same key in the task and in the listener', async () => {
             await runRegisteredTask();
             emitResponse({ actionIdentifier: 'done' });
 

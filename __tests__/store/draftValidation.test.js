@@ -96,7 +96,7 @@ describe('addTask', () => {
         expect(getAppState(device)).toMatchObject({ tasks, triggers });
     });
 
-    test('gives omitted task fields their defaults', async () => {
+    test('sets omitted task fields to their defaults', async () => {
         const id = await getAppState(device).addTask({ title: 'Buy milk' });
 
         expect(getAppState(device).tasks).toMatchObject([
@@ -120,7 +120,7 @@ describe('addTask', () => {
         ['location', buildLocationTrigger(), { radiusM: 200, direction: 'arrive', savedPlaceId: null }],
         ['contact', buildContactTrigger(), { events: ['callIn', 'callOut', 'smsIn', 'smsOut'] }],
         ['Wi-Fi', buildWifiTrigger(), { timeWindow: null }],
-    ])('gives omitted %s trigger fields their defaults', async (_, trigger, defaults) => {
+    ])('sets omitted %s trigger fields to their defaults', async (_, trigger, defaults) => {
         const taskId = await addTask(device, { triggers: [trigger] });
 
         expect(getAppState(device).triggers).toMatchObject([{ taskId, enabled: true, state: 'armed', ...defaults }]);

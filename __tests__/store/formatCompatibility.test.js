@@ -4,7 +4,7 @@ import { advanceTimeTo, getAppState, HOME, INCOMING_SMS, launchEmptyApp, toInsta
 import backup from './fixtures/backupFormat1.json';
 import storage from './fixtures/storageFormat1.json';
 
-// The fixtures stand for data that users already have. A new format gets new fixtures; these are never regenerated.
+// The fixtures represent data that users already have. A new format gets new fixtures; these are never regenerated.
 
 describe('storage format 1', () => {
     let device;

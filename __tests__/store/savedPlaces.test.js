@@ -20,7 +20,7 @@ describe('a saved place', () => {
         await addTask(device, { triggers: [buildLocationTrigger({ label: 'Gym', savedPlaceId: placeId })] });
     });
 
-    test('survives a restart', async () => {
+    test('persists across a restart', async () => {
         await restartApp(device);
 
         expect(getAppState(device).savedPlaces).toMatchObject([{ id: placeId, ...GYM, createdAt: toInstant('08:00') }]);

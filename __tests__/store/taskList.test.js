@@ -92,7 +92,7 @@ describe('the tasks A, B, C and D', () => {
         expect(getTaskTitles(device)).toEqual(['A', 'B', 'C', 'D']);
     });
 
-    test('regain a deleted task once, at its index, when Undo is tapped twice', async () => {
+    test('restore a deleted task once, at its index, when Undo is tapped twice', async () => {
         await getAppState(device).removeTask(taskIds.B);
 
         await Promise.all([getAppState(device).undoLastChange(), getAppState(device).undoLastChange()]);
@@ -101,7 +101,7 @@ describe('the tasks A, B, C and D', () => {
         expect(getTaskTitles(device)).toEqual(['A', 'B', 'C', 'D']);
     });
 
-    test('do not regain a deleted task after the undo entry expires', async () => {
+    test('do not restore a deleted task after the undo entry expires', async () => {
         await getAppState(device).removeTask(taskIds.B);
         getAppState(device).expireUndoEntry();
 

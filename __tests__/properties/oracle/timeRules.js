@@ -7,7 +7,7 @@ const ADD_PERIODS = { daily: addDays, weekly: addWeeks, monthly: addMonths };
 const MAX_PENDING_REQUESTS = 60;
 const WAKE_UP_DELAY_MS = 10_000;
 
-// Gives Infinity when no occurrence remains.
+// Returns Infinity when no occurrence remains.
 export function getNextDueAt({ repeat, fireAt, startLocalDateTime, evaluatedUntil }) {
     if (repeat === 'none') {
         return Date.parse(fireAt) > evaluatedUntil ? Date.parse(fireAt) : Infinity;

@@ -97,7 +97,7 @@ function dismissNotifications({ device }) {
     return { runEvent: () => Promise.all(ids.map((id) => device.dismissNotification(id))), updateModel: noop };
 }
 
-// Each gives { runEvent(), updateModel(), reconciledTypes }, or null when its precondition is false.
+// Each returns { runEvent(), updateModel(), reconciledTypes }, or null when its precondition is false.
 export const DEVICE_COMMANDS = {
     advanceTime,
     advanceToNextDueTime,

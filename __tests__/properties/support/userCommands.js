@@ -152,7 +152,7 @@ function snoozeTask(model, { taskIndex }) {
     };
 }
 
-// Each gives { runAction(appState), updateModel(appState) }, or nothing when its precondition is false.
+// Each returns { runAction(appState), updateModel(appState) }, or nothing when its precondition is false.
 export const USER_COMMANDS = {
     addTask,
     editTitle,

@@ -19,7 +19,7 @@ export async function unregisterTaskAsync(taskName) {
     }
 }
 
-// The functions below stand for the native side and are not part of expo-task-manager.
+// The functions below simulate the native side and are not part of expo-task-manager.
 
 export async function registerTask(taskName, options) {
     optionsByName.set(taskName, options);
