@@ -1,10 +1,12 @@
 export function createFakeLocalization({ appProcess }, { regionCode, simCountry, languageCodes }) {
     const isUnitedStates = regionCode === 'US';
     let reloadCount = 0;
+    let isReloadRequested = false;
     // Hermes keeps the time zone of its start. Node does not, so only the flag is simulated.
     let isTimeZoneStale = false;
 
     appProcess.onStart(() => {
+        isReloadRequested = false;
         isTimeZoneStale = false;
     });
 
@@ -26,8 +28,10 @@ export function createFakeLocalization({ appProcess }, { regionCode, simCountry,
         service: {
             // The caller owns the rendered tree, so it performs the restart with killApp and launchApp.
             reloadApp() {
-                reloadCount += 1;
-                isTimeZoneStale = false;
+                if (!isReloadRequested) {
+                    isReloadRequested = true;
+                    reloadCount += 1;
+                }
             },
         },
         controls: { getReloadCount: () => reloadCount },

@@ -3,6 +3,7 @@ import { getCompletionPatch } from '../helpers/taskStatus';
 import { getPresetDate } from '../helpers/timePresets';
 import { selectTask } from '../store/selectors';
 import { processElapsedOccurrences, readNotificationSnapshot } from './elapsedOccurrences';
+import { areTimeTriggersDeferred } from './reloadAfterTimeZoneChange';
 
 const MAX_PROCESSED_KEYS = 50;
 
@@ -27,7 +28,9 @@ function applyAction({ services, store }, { key, action, taskId }) {
 
 // Background delivery ran no JavaScript, so it is recorded before the action deactivates the trigger.
 async function recordDeliveries(context) {
-    processElapsedOccurrences(context, await readNotificationSnapshot(context));
+    if (!areTimeTriggersDeferred(context)) {
+        processElapsedOccurrences(context, await readNotificationSnapshot(context));
+    }
 }
 
 export async function handleNotificationAction(context, response) {

@@ -17,6 +17,7 @@ const RECONCILIATION_STEPS = [
     rewindAfterClockChange,
     handleQueuedEvents,
     reconcileScheduledNotifications,
+    // The two steps above send reminders too, except after a failed read or an early return.
     sendReminders,
     reconcileGeofences,
     reconcileMonitors,

@@ -7,6 +7,7 @@ import { selectLocale } from '../locales/locale';
 import { getTimeBody } from '../locales/notificationText';
 import { selectScheduledTriggers, selectSnoozedTasks, selectTask } from '../store/selectors';
 import { processElapsedOccurrences, readNotificationSnapshot } from './elapsedOccurrences';
+import { areTimeTriggersDeferred } from './reloadAfterTimeZoneChange';
 import { configureNotifier, sendReminders } from './sendReminders';
 
 function getExpectedRequests({ services, store }, now) {
@@ -98,6 +99,9 @@ async function scheduleMissingRequests(context, requests, pendingPayloadsById) {
 
 // One snapshot serves all steps, so every occurrence is either processed as elapsed or planned as upcoming.
 export async function reconcileScheduledNotifications(context) {
+    if (areTimeTriggersDeferred(context)) {
+        return;
+    }
     const snapshot = await readNotificationSnapshot(context);
     processElapsedOccurrences(context, snapshot);
 

@@ -1,13 +1,23 @@
 import { hasUnsavedChanges } from '../store/editorActions';
 
+function canReloadWithoutLoss({ saveError, editor }) {
+    return saveError === null && !hasUnsavedChanges(editor);
+}
+
+// iOS has already moved its repeating requests to the new time zone. Under the stale one, an occurrence that is
+// still upcoming could count as delivered, so time triggers are processed only after the reload.
+export function areTimeTriggersDeferred({ services: { localization, platform }, store }) {
+    return platform === 'ios' && localization.isTimeZoneStale() && canReloadWithoutLoss(store.getState());
+}
+
 // Hermes reads the time zone once for each runtime. The reload waits until it would lose nothing,
 // and the start-up reconciliation then moves the repeats.
 export async function reloadAfterTimeZoneChange({ services: { localization }, store }) {
     if (!localization.isTimeZoneStale()) {
         return;
     }
-    const isStored = await store.getState().persistChanges();
-    if (isStored && !hasUnsavedChanges(store.getState().editor)) {
+    await store.getState().persistChanges();
+    if (canReloadWithoutLoss(store.getState())) {
         await localization.reloadApp();
     }
 }

@@ -1,4 +1,14 @@
-import { getAppState, launchEmptyApp } from '../support/fixtures';
+import {
+    advanceTimeTo,
+    buildTimeTrigger,
+    getAppState,
+    getDeliveryTimes,
+    launchAppWithTask,
+    launchEmptyApp,
+    pressLatestNotification,
+    restartApp,
+    toInstant,
+} from '../support/fixtures';
 
 async function launchAppWithUnsavedDraft() {
     const device = await launchEmptyApp();
@@ -41,5 +51,32 @@ describe('a change of time zone', () => {
         await device.waitUntilIdle();
 
         expect(device.getReloadCount()).toBe(1);
+    });
+});
+
+describe('a daily 19:00 in a suspended iOS app that has moved from Warsaw to New York', () => {
+    // Hermes keeps the time zone of its start until the reload. Node does not, so the test switches it back.
+    async function runInStaleTimeZone(device, resumeApp) {
+        setProcessTimeZone('Europe/Warsaw');
+        await resumeApp(device);
+        setProcessTimeZone('America/New_York');
+    }
+
+    test.each([
+        ['its icon', (device) => device.launchApp()],
+        ['an earlier notification', (device) => pressLatestNotification(device, 'open')],
+    ])('fires that evening when the app resumes at 14:00 from %s', async (_, resumeApp) => {
+        const triggers = [buildTimeTrigger(), buildTimeTrigger({ fireAt: toInstant('19:00'), repeat: 'daily' })];
+        const { device } = await launchAppWithTask({ triggers }, { platform: 'ios' });
+        await device.moveAppToBackground();
+        setProcessTimeZone('America/New_York');
+        await device.notifyTimeZoneChange();
+        await advanceTimeTo(device, '2027-02-01T14:00:00-05:00');
+
+        await runInStaleTimeZone(device, resumeApp);
+        await restartApp(device);
+        await advanceTimeTo(device, '2027-02-01T20:00:00-05:00');
+
+        expect(getDeliveryTimes(device)).toEqual([toInstant('09:00'), '2027-02-02T00:00:00.000Z']);
     });
 });
