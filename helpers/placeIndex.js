@@ -7,8 +7,8 @@ const NEARBY_RADIUS_M = 25000;
 // Bounds the work for a short query, which matches thousands of rows.
 const MAX_PARTIAL_MATCH_COUNT = 150;
 
-// Lower is better. LOCAL_BONUS is subtracted within LOCAL_RADIUS_M, so that in Paris "par" gives Paris
-// before the village of Par, while "lyon" still gives the major city before Gare de Lyon.
+// Lower is better. LOCAL_BONUS is subtracted within LOCAL_RADIUS_M, so that in Paris "par" ranks Paris
+// before the village of Par, while "lyon" still ranks the major city before Gare de Lyon.
 const MATCH_RANKS = { exactMajorCity: 0, exact: 4, wholeWords: 6, namePrefix: 8, wordPrefixes: 10, none: Infinity };
 const LOCAL_BONUS = 5;
 const LOCAL_RADIUS_M = 50000;
