@@ -1,13 +1,11 @@
 import { mergeTriggerDraft } from '../helpers/triggerArming';
 import { selectTaskTriggers } from '../store/selectors';
 import { useAppStore } from './appContext';
-import { useNow } from './useNow';
 
 // The trigger that saving this draft would store.
-export function useTriggerPreview(draft) {
-    const now = useNow();
+export function useTriggerPreview(draft, now) {
     const storedTrigger = useAppStore((state) =>
         selectTaskTriggers(state, state.editor.taskId).find(({ id }) => id === draft.id),
     );
-    return { trigger: mergeTriggerDraft(draft, storedTrigger, now), now };
+    return mergeTriggerDraft(draft, storedTrigger, now);
 }

@@ -1,8 +1,9 @@
 import { getWarningReason, isFixable } from '../../helpers/availability';
 import { getTriggerStatus } from '../../helpers/triggerStatus';
 import { useAppStore, useLocale } from '../../hooks/appContext';
+import { useNow } from '../../hooks/useNow';
 import { useTriggerPreview } from '../../hooks/useTriggerPreview';
-import { getTriggerDetails, getTriggerName } from '../../locales/triggerText';
+import { getTriggerDetails, getTriggerName, getTriggerSummary } from '../../locales/triggerText';
 import { selectCapabilities } from '../../store/selectors';
 import FixButton from '../FixButton';
 import ListRow from '../ListRow';
@@ -11,17 +12,17 @@ import { TRIGGER_ICONS } from '../triggers/triggerIcons';
 export default function TriggerRow({ trigger: draft, isTaskCompleted, onPress }) {
     const locale = useLocale();
     const { t } = locale;
-    const { trigger, now } = useTriggerPreview(draft);
+    const now = useNow();
+    const trigger = useTriggerPreview(draft, now);
     const warningReason = useAppStore((state) => getWarningReason(draft.type, selectCapabilities(state)));
     const status = getTriggerStatus(trigger, isTaskCompleted, now);
-    const title = getTriggerName(trigger, locale, now);
 
     if (warningReason && !status && !isTaskCompleted) {
         return (
             <ListRow
                 icon="warning"
                 tint="warning"
-                title={title}
+                title={getTriggerSummary(trigger, locale, now)}
                 subtitle={t(`reasons.${warningReason}`)}
                 subtitleColor="warning"
                 accessory={isFixable(warningReason) && <FixButton reason={warningReason} />}
@@ -43,7 +44,7 @@ export default function TriggerRow({ trigger: draft, isTaskCompleted, onPress })
         <ListRow
             icon={status === 'paused' ? 'pause' : TRIGGER_ICONS[trigger.type]}
             tint={trigger.type}
-            title={title}
+            title={getTriggerName(trigger, locale, now)}
             titleColor={status === 'paused' ? 'textMuted' : 'text'}
             subtitle={getSubtitle()}
             subtitleColor={status === 'overdue' ? 'danger' : 'textMuted'}

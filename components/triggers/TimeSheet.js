@@ -1,7 +1,9 @@
+import { max } from 'date-fns/max';
 import { set } from 'date-fns/set';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { View } from 'react-native';
 import { REPEAT_OPTIONS } from '../../helpers/constants';
+import { getOccurrenceDate } from '../../helpers/recurrence';
 import { getPresetDate, getUpcomingPresets } from '../../helpers/timePresets';
 import { useLocale, useStyles } from '../../hooks/appContext';
 import { useNow } from '../../hooks/useNow';
@@ -35,10 +37,20 @@ export default function TimeSheet({ initialTrigger, onClose }) {
         initialTrigger ?? { type: 'time', fireAt: getPresetFireAt('oneHour', now), repeat: 'none' },
         onClose,
     );
-    const preview = useTriggerPreview(form.trigger);
-    const date = new Date(form.trigger.fireAt);
+    const preview = useTriggerPreview(form.trigger, now);
+    const date = new Date(preview.fireAt);
     const error = form.error ?? findPastTimeError(form.trigger, now);
     const setFireAt = (fireAt) => form.patchTrigger({ fireAt });
+
+    function getDayForNewTime() {
+        const { repeat, fireAt } = form.trigger;
+        if (repeat === 'monthly') {
+            // The next occurrence may be clamped to the end of a short month, which would turn day 31 into day 28.
+            return getOccurrenceDate(preview, 0);
+        }
+        // An elapsed one-off moves to today.
+        return repeat === 'none' ? max([fireAt, now]) : new Date(fireAt);
+    }
 
     function renderPreset(preset) {
         const fireAt = getPresetFireAt(preset, now);
@@ -50,6 +62,7 @@ export default function TimeSheet({ initialTrigger, onClose }) {
                 aria-checked={isSelected}
                 label={t(`time.presets.${preset}`)}
                 isSelected={isSelected}
+                style={tw`grow px-2`}
                 onPress={() => setFireAt(fireAt)}
             />
         );
@@ -67,7 +80,7 @@ export default function TimeSheet({ initialTrigger, onClose }) {
             label: t('time.time'),
             mode: 'time',
             value: date,
-            onChange: (time) => setFireAt(combineDayAndTime(date, time)),
+            onChange: (time) => setFireAt(combineDayAndTime(getDayForNewTime(), time)),
         },
     ];
 
@@ -86,7 +99,7 @@ export default function TimeSheet({ initialTrigger, onClose }) {
                 />
                 {!error && (
                     <AppText variant="caption" color="textMuted" style={tw`px-1`}>
-                        {getScheduleText(preview.trigger, locale, now)}
+                        {getScheduleText(preview, locale, now)}
                     </AppText>
                 )}
             </Section>
