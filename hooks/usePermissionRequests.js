@@ -19,12 +19,21 @@ function createPermissionRequests(permissions, store) {
         return result;
     }
 
-    // reason is the name of a missing capability. The system page opens when the OS has no prompt left to show.
+    // The system page opens when the OS has no prompt left to show.
+    async function requestOrOpenSettings(name) {
+        if ((await requestPermission(name)) === 'blocked') {
+            await permissions.openSettings(name);
+        }
+    }
+
+    // reason is the name of a missing capability.
     async function fixCapability(reason) {
         if (reason === 'backgroundLocationSetting') {
             await updateSettings({ backgroundLocation: true });
-        } else if ((await requestPermission(reason)) === 'blocked') {
-            await permissions.openSettings(reason);
+        } else if (reason === 'backgroundLocation') {
+            setLocationRationaleVisible(true);
+        } else {
+            await requestOrOpenSettings(reason);
         }
     }
 
@@ -33,7 +42,6 @@ function createPermissionRequests(permissions, store) {
         for (const name of names.filter((candidate) => PROMPTED_PERMISSIONS.includes(candidate))) {
             await requestPermission(name);
         }
-        // Both app stores require an explanation before the prompt for background location.
         if (
             names.includes('backgroundLocation') &&
             isGranted('foregroundLocation') &&
@@ -43,7 +51,7 @@ function createPermissionRequests(permissions, store) {
         }
     }
 
-    return { requestPermission, fixCapability, requestTriggerPermissions };
+    return { requestPermission, requestOrOpenSettings, fixCapability, requestTriggerPermissions };
 }
 
 export function usePermissionRequests() {

@@ -161,6 +161,16 @@ describe('permission prompts', () => {
 
         expect(screen.getByRole('button', { name: expectedRowLabel })).toBeOnTheScreen();
     });
+
+    test('a fix link explains background location before the OS prompts for it', async () => {
+        await addWifiTrigger('LabNet');
+        await pressButton('Not now');
+
+        await pressButton('Fix: Location all the time');
+
+        expect(getOpenDialogTitles()).toEqual(['Allow location all the time']);
+        expect(device.getState().permissions.backgroundLocation).toBe('undetermined');
+    });
 });
 
 describe('fix links', () => {

@@ -2,10 +2,11 @@ import { useActions, useAppStore, useLocale } from '../../hooks/appContext';
 import { usePermissionRequests } from '../../hooks/usePermissionRequests';
 import ConfirmDialog from '../ConfirmDialog';
 
+// Both app stores require an explanation before the prompt for background location.
 export default function LocationRationaleDialog() {
     const { t } = useLocale();
     const { setLocationRationaleVisible } = useActions();
-    const { fixCapability } = usePermissionRequests();
+    const { requestOrOpenSettings } = usePermissionRequests();
     const isVisible = useAppStore((state) => state.isLocationRationaleVisible);
 
     return (
@@ -16,7 +17,7 @@ export default function LocationRationaleDialog() {
                 confirmLabel={t('permissions.continue')}
                 confirmVariant="primary"
                 cancelLabel={t('permissions.notNow')}
-                onConfirm={() => fixCapability('backgroundLocation')}
+                onConfirm={() => requestOrOpenSettings('backgroundLocation')}
                 onClose={() => setLocationRationaleVisible(false)}
             />
         )
