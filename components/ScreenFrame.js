@@ -2,7 +2,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStyles } from '../hooks/appContext';
 
-// Without hasBottomInset, a tab bar or a BottomPanel below the content covers the bottom inset.
+// Without hasBottomInset, a tab bar or a Panel below the content covers the bottom inset.
 export default function ScreenFrame({ hasBottomInset = false, children }) {
     const { tw } = useStyles();
     const edges = hasBottomInset ? ['top', 'left', 'right', 'bottom'] : ['top', 'left', 'right'];

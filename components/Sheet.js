@@ -36,7 +36,7 @@ export default function Sheet({ title, onClose, children }) {
             onClose();
         }
     }, [isScreenFocused, onClose]);
-    useBackHandler(onClose);
+    useBackHandler(isScreenFocused, onClose);
     useAnnouncement(title);
 
     // The library also reports the end of the closing animation that follows an unmount.
@@ -59,7 +59,7 @@ export default function Sheet({ title, onClose, children }) {
             backgroundComponent={SheetBackground}
             containerComponent={SheetContainer}
             handleComponent={null}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+            style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2) }}
             onDismiss={handleDismiss}
         >
             <BottomSheetScrollView>

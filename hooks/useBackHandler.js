@@ -1,16 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-// While onBack is not null, Android's back button calls it instead of leaving the screen.
-export function useBackHandler(onBack) {
+// While isEnabled, Android's back button calls onBack instead of leaving the screen.
+export function useBackHandler(isEnabled, onBack) {
+    // The newest subscription runs first, so a render must not renew it.
+    const handleBack = useEffectEvent(onBack);
+
     useEffect(() => {
-        if (onBack === null) {
+        if (!isEnabled) {
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onBack();
+            handleBack();
             return true;
         });
         return () => subscription.remove();
-    }, [onBack]);
+    }, [isEnabled]);
 }

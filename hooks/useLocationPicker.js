@@ -31,7 +31,8 @@ export function useLocationPicker(initialTrigger, onClose) {
     const center = pin ?? user.position;
     const searchText = parseCoordinates(query) ? '' : query.trim();
     const lookup = usePlaceLookup(searchText, center);
-    useBackHandler(searchText === '' ? null : () => setQuery(''));
+    const isSearching = searchText !== '';
+    useBackHandler(isSearching, () => setQuery(''));
 
     // place is a saved place, a search result or bare coordinates.
     function movePin(place) {
@@ -66,14 +67,10 @@ export function useLocationPicker(initialTrigger, onClose) {
         lookup,
         pin,
         center,
-        place: pin && {
-            ...pin,
-            name: label,
-            address: savedPlace?.address ?? address,
-            isSaved: savedPlace !== undefined,
-        },
+        place: pin && { ...pin, id: savedPlace?.id, name: label, address: savedPlace?.address ?? address },
         query,
         searchText,
+        isSearching,
         handleSelect,
         handleQueryChange,
         handleUseMyLocation,

@@ -48,7 +48,7 @@ export function useTaskList() {
     const counts = useMemo(() => countBy(matchingTasks, 'status'), [matchingTasks]);
 
     const closeSearch = () => setQuery(null);
-    useBackHandler(useIsFocused() && query !== null ? closeSearch : null);
+    useBackHandler(useIsFocused() && query !== null, closeSearch);
 
     // The new task must be visible when the editor closes.
     function handleAdd() {

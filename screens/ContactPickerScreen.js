@@ -1,5 +1,6 @@
 import ContactEventsPanel from '../components/contact/ContactEventsPanel';
 import ContactList from '../components/contact/ContactList';
+import PanelLayout from '../components/PanelLayout';
 import ScreenFrame from '../components/ScreenFrame';
 import StackHeader from '../components/StackHeader';
 import { useLocale } from '../hooks/appContext';
@@ -10,9 +11,10 @@ export default function ContactPickerScreen({ navigation, route }) {
     const picker = useContactPicker(route.params.trigger, navigation.goBack);
     return (
         <ScreenFrame hasBottomInset={!picker.isPanelVisible}>
-            <StackHeader title={t('trigger.names.contact')} onBack={navigation.goBack} />
-            <ContactList picker={picker} />
-            {picker.isPanelVisible && <ContactEventsPanel form={picker.form} />}
+            <PanelLayout panel={picker.isPanelVisible && <ContactEventsPanel form={picker.form} />}>
+                <StackHeader title={t('trigger.names.contact')} onBack={navigation.goBack} />
+                <ContactList picker={picker} />
+            </PanelLayout>
         </ScreenFrame>
     );
 }

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import BottomPanel from '../components/BottomPanel';
 import BrowsePlacesButton from '../components/location/BrowsePlacesButton';
 import LocationSearchBar from '../components/location/LocationSearchBar';
 import MapFallback from '../components/location/MapFallback';
+import PickerMap from '../components/location/PickerMap';
 import PinPanel from '../components/location/PinPanel';
 import PlaceSearchResults from '../components/location/PlaceSearchResults';
 import SavedAndNearbyPlaces from '../components/location/SavedAndNearbyPlaces';
+import Panel from '../components/Panel';
 import PanelHeading from '../components/PanelHeading';
+import PanelLayout from '../components/PanelLayout';
 import ScreenFrame from '../components/ScreenFrame';
 import StackHeader from '../components/StackHeader';
 import { useLocale, useServices, useStyles } from '../hooks/appContext';
@@ -15,64 +17,51 @@ import { useLocationPicker } from '../hooks/useLocationPicker';
 
 export default function LocationPickerScreen({ navigation, route }) {
     const { trigger, isPlaceOnly = false } = route.params;
-    const { tw, colors, colorScheme } = useStyles();
+    const { tw } = useStyles();
     const { t } = useLocale();
-    const { MapView } = useServices();
+    const hasMap = Boolean(useServices().MapView);
     const picker = useLocationPicker(trigger, navigation.goBack);
-    // The heights of the search bar and the panel, which cover the map's edges.
-    const [padding, setPadding] = useState({ top: 0, bottom: 0 });
-    const isSearching = picker.searchText !== '';
+    const [searchBarHeight, setSearchBarHeight] = useState(0);
+    const [panelHeight, setPanelHeight] = useState(0);
+    const { pin, isSearching } = picker;
 
-    function createLayoutHandler(edge) {
-        return ({ nativeEvent: { layout } }) => setPadding((current) => ({ ...current, [edge]: layout.height }));
-    }
+    const handleSearchBarLayout = ({ nativeEvent }) => setSearchBarHeight(nativeEvent.layout.height);
+    const handlePanelLayout = ({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height);
 
-    const panel = picker.pin ? (
+    const panel = pin ? (
         <PinPanel
             picker={picker}
             isPlaceOnly={isPlaceOnly}
             onPlaceSaved={isPlaceOnly ? () => navigation.popTo('Tabs') : picker.handleSelect}
-            onLayout={createLayoutHandler('bottom')}
+            onLayout={handlePanelLayout}
         />
     ) : (
-        <BottomPanel style={tw`max-h-[45%]`} onLayout={createLayoutHandler('bottom')}>
+        <Panel maxHeight="45%" onLayout={handlePanelLayout}>
             <PanelHeading
                 title={t('location.chooseTitle')}
-                subtitle={t(MapView ? 'location.chooseHint' : 'location.noMapBody')}
+                subtitle={t(hasMap ? 'location.chooseHint' : 'location.noMapBody')}
             />
             <SavedAndNearbyPlaces lookup={picker.lookup} origin={picker.center} onSelect={picker.handleSelect} />
-        </BottomPanel>
+        </Panel>
     );
 
     return (
-        <ScreenFrame>
+        <ScreenFrame hasBottomInset={isSearching}>
             <StackHeader
                 title={t(isPlaceOnly ? 'places.newPlace' : 'trigger.names.location')}
                 onBack={navigation.goBack}
             >
-                {picker.pin && !isSearching && <BrowsePlacesButton picker={picker} />}
+                {pin && !isSearching && <BrowsePlacesButton picker={picker} />}
             </StackHeader>
-            <View style={tw`flex-1 justify-between`}>
-                {MapView && (
-                    <View aria-hidden={isSearching} style={tw`absolute inset-0 ${isSearching ? 'opacity-0' : ''}`}>
-                        <MapView
-                            center={picker.center}
-                            pin={picker.pin}
-                            radiusM={picker.form.trigger.radiusM}
-                            userPosition={picker.user.position}
-                            padding={padding}
-                            colorScheme={colorScheme}
-                            colors={{ pin: colors.accent, circle: colors.primary, user: colors.wifi }}
-                            accessibilityLabel={t('location.map')}
-                            onPress={picker.handleSelect}
-                        />
-                    </View>
-                )}
-                <LocationSearchBar picker={picker} onLayout={createLayoutHandler('top')} />
-                {!MapView && !isSearching && (
-                    <MapFallback hasPin={picker.pin !== null} onUseMyLocation={picker.handleUseMyLocation} />
-                )}
-                {isSearching ? <PlaceSearchResults picker={picker} /> : panel}
+            <View style={tw`flex-1`}>
+                {hasMap && <PickerMap picker={picker} searchBarHeight={searchBarHeight} panelHeight={panelHeight} />}
+                <PanelLayout panel={!isSearching && panel}>
+                    <LocationSearchBar picker={picker} onLayout={handleSearchBarLayout} />
+                    {isSearching && <PlaceSearchResults picker={picker} />}
+                    {!isSearching && !hasMap && (
+                        <MapFallback hasPin={pin !== null} onUseMyLocation={picker.handleUseMyLocation} />
+                    )}
+                </PanelLayout>
             </View>
         </ScreenFrame>
     );

@@ -14,7 +14,7 @@ export default function TaskListScreen() {
     const isTwoPane = useIsTwoPane();
     const paneTaskId = useAppStore(({ editor }) => (isTwoPane && editor.isOpen ? editor.taskId : null));
     const { requestCloseEditor } = useActions();
-    useBackHandler(useIsFocused() && paneTaskId !== null ? requestCloseEditor : null);
+    useBackHandler(useIsFocused() && paneTaskId !== null, requestCloseEditor);
 
     return (
         <ScreenFrame>

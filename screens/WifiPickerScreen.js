@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import AppText from '../components/AppText';
 import AppTextInput from '../components/AppTextInput';
@@ -20,11 +21,19 @@ export default function WifiPickerScreen({ navigation, route }) {
     const { platform } = useServices();
     const picker = useWifiPicker(route.params.trigger, navigation.goBack);
     const { form, caseVariant } = picker;
+    const scrollRef = useRef(null);
+
+    // A long list of networks pushes the field and its error off screen.
+    useEffect(() => {
+        if (form.error) {
+            scrollRef.current.scrollToEnd();
+        }
+    }, [form.error]);
 
     return (
         <ScreenFrame hasBottomInset>
             <StackHeader title={t('trigger.names.wifi')} onBack={navigation.goBack} />
-            <ScrollColumn>
+            <ScrollColumn ref={scrollRef}>
                 {platform === 'ios' && <Banner tint="wifi" icon="information-circle" message={t('wifi.iosLimits')} />}
                 <VisibleNetworks picker={picker} />
                 <Section title={t('wifi.other')}>

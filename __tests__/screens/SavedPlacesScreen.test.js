@@ -40,6 +40,19 @@ describe('adding', () => {
         expect(getAppState(device).savedPlaces).toHaveLength(1);
     });
 
+    test('saving a place that is already saved adds no duplicate', async () => {
+        await openNameDialog();
+        await typeText('Name', 'Training');
+        await pressButton('Save');
+        await pressButton('Add place');
+        await pressButton('Training');
+
+        await pressButton('Save this place');
+        await pressButton('Save');
+
+        expect(getAppState(device).savedPlaces).toHaveLength(1);
+    });
+
     test.each([
         ['a blank name', '  ', 'Give the place a name'],
         ['a name of 81 characters', 'x'.repeat(81), 'Keep the name to 80 characters'],

@@ -3,9 +3,9 @@ import { CONTACT_EVENTS } from '../../helpers/constants';
 import { getSubjectName } from '../../helpers/labels';
 import { useLocale, useStyles } from '../../hooks/appContext';
 import AppText from '../AppText';
-import BottomPanel from '../BottomPanel';
 import FieldError from '../FieldError';
 import Icon from '../Icon';
+import Panel from '../Panel';
 import PanelHeading from '../PanelHeading';
 import Touchable from '../Touchable';
 import TimeWindowField from '../triggers/TimeWindowField';
@@ -42,7 +42,7 @@ export default function ContactEventsPanel({ form }) {
     }
 
     return (
-        <BottomPanel footer={<TriggerFormButtons form={form} />}>
+        <Panel footer={<TriggerFormButtons form={form} />}>
             <PanelHeading title={isolateText(getSubjectName(form.trigger))} subtitle={t('contact.remindOn')} />
             <View style={tw`-mt-2 gap-1 px-1`}>
                 <View style={tw`flex-row flex-wrap`}>{CONTACT_EVENTS.map(renderCheckbox)}</View>
@@ -52,6 +52,6 @@ export default function ContactEventsPanel({ form }) {
                 </AppText>
             </View>
             <TimeWindowField isInset form={form} />
-        </BottomPanel>
+        </Panel>
     );
 }

@@ -3,10 +3,10 @@ import { DIRECTIONS } from '../../helpers/constants';
 import { getDistanceM } from '../../helpers/distance';
 import { formatCoordinates, joinDetails } from '../../helpers/labels';
 import { useLocale } from '../../hooks/appContext';
-import BottomPanel from '../BottomPanel';
 import Button from '../Button';
 import Chip from '../Chip';
 import IconTile from '../IconTile';
+import Panel from '../Panel';
 import PanelHeading from '../PanelHeading';
 import SegmentedControl from '../SegmentedControl';
 import TimeWindowField from '../triggers/TimeWindowField';
@@ -21,6 +21,7 @@ export default function PinPanel({ picker, isPlaceOnly, onPlaceSaved, onLayout }
     const { t, formatDistance, isolateText } = useLocale();
     const [isNaming, setIsNaming] = useState(false);
     const { form, place, user } = picker;
+    const isSaved = place.id !== undefined;
 
     const distanceM = user.position ? getDistanceM(user.position, place) : 0;
     const title = place.name ? isolateText(place.name) : t('location.droppedPin');
@@ -31,13 +32,13 @@ export default function PinPanel({ picker, isPlaceOnly, onPlaceSaved, onLayout }
     const saveProps = { icon: 'bookmark-outline', label: t('location.savePlace'), onPress: () => setIsNaming(true) };
 
     return (
-        <BottomPanel
+        <Panel
             footer={isPlaceOnly ? <Button {...saveProps} /> : <TriggerFormButtons form={form} />}
             onLayout={onLayout}
         >
             <PanelHeading title={title} subtitle={subtitle}>
-                {place.isSaved && <IconTile icon="bookmark" tint="location" />}
-                {!place.isSaved && !isPlaceOnly && <Chip {...saveProps} />}
+                {isSaved && <IconTile icon="bookmark" tint="location" />}
+                {!isSaved && !isPlaceOnly && <Chip {...saveProps} />}
             </PanelHeading>
             {!isPlaceOnly && (
                 <>
@@ -56,6 +57,6 @@ export default function PinPanel({ picker, isPlaceOnly, onPlaceSaved, onLayout }
                 </>
             )}
             {isNaming && <PlaceNameDialog place={place} onSaved={onPlaceSaved} onClose={() => setIsNaming(false)} />}
-        </BottomPanel>
+        </Panel>
     );
 }

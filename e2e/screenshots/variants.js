@@ -1,4 +1,4 @@
-import { PHONE, SMALL_PHONE, TABLET_LANDSCAPE, TABLET_PORTRAIT } from '../support/viewports';
+import { PHONE, PHONE_LANDSCAPE, SMALL_PHONE, TABLET_LANDSCAPE, TABLET_PORTRAIT } from '../support/viewports';
 
 // options are Playwright test options. A variant without includesAllStates has only the states with isMain.
 export const VARIANTS = [
@@ -10,6 +10,7 @@ export const VARIANTS = [
     { name: 'ja-320', options: { viewport: SMALL_PHONE, locale: 'ja' } },
     { name: 'fr-390', options: { viewport: PHONE, locale: 'fr' } },
     { name: 'ko-390', options: { viewport: PHONE, locale: 'ko' } },
+    { name: 'en-phone-landscape', options: { viewport: PHONE_LANDSCAPE, locale: 'en' } },
     { name: 'en-tablet-landscape', options: { viewport: TABLET_LANDSCAPE, locale: 'en' } },
     { name: 'en-tablet-portrait', options: { viewport: TABLET_PORTRAIT, locale: 'en' } },
     { name: 'ar-tablet-landscape', options: { viewport: TABLET_LANDSCAPE, locale: 'ar' } },

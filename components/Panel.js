@@ -1,17 +1,19 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../hooks/appContext';
+import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape';
 
 // Unlike a Sheet, a panel leaves the screen behind it usable. The footer stays visible while the content scrolls.
-export default function BottomPanel({ footer, style, onLayout, children }) {
+export default function Panel({ footer, maxHeight = '70%', onLayout, children }) {
     const { tw } = useStyles();
     const { bottom } = useSafeAreaInsets();
+    const isPhoneLandscape = useIsPhoneLandscape();
     return (
         <View
             style={[
-                tw`content-column panel-shadow max-h-[70%] rounded-t-sheet bg-surface pt-4`,
+                tw`panel-shadow bg-surface pt-4`,
+                isPhoneLandscape ? tw`w-1/2` : [tw`content-column rounded-t-sheet`, { maxHeight }],
                 { paddingBottom: bottom },
-                style,
             ]}
             onLayout={onLayout}
         >
