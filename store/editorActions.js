@@ -21,6 +21,15 @@ export function hasUnsavedChanges({ isOpen, draft, initialDraft }) {
     return isOpen && !isEqual(draft, initialDraft);
 }
 
+// With two panes, a saved place can be renamed or deleted while a draft refers to it.
+function refreshSavedPlace(trigger, savedPlaces) {
+    if (!trigger.savedPlaceId) {
+        return trigger;
+    }
+    const place = savedPlaces.find(({ id }) => id === trigger.savedPlaceId);
+    return place ? { ...trigger, label: place.name } : { ...trigger, savedPlaceId: null };
+}
+
 export function createEditorActions({ services: { createId }, set, get }) {
     const patchEditor = (changes) => set({ editor: { ...get().editor, ...changes } });
     const closeEditor = () => patchEditor({ isOpen: false, pendingTransition: null });
@@ -71,9 +80,10 @@ export function createEditorActions({ services: { createId }, set, get }) {
 
     // Throws a ValidationError and keeps the draft when it is refused. A second tap finds the editor closed.
     function saveEditor() {
-        const { editor, submitDraft } = get();
+        const { editor, savedPlaces, submitDraft } = get();
         if (editor.isOpen && (editor.isNew || hasUnsavedChanges(editor))) {
-            submitDraft(editor.taskId, editor.draft);
+            const triggers = editor.draft.triggers.map((trigger) => refreshSavedPlace(trigger, savedPlaces));
+            submitDraft(editor.taskId, { ...editor.draft, triggers });
         }
         closeEditor();
     }

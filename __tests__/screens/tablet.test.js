@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import * as taskCardModule from '../../components/taskList/TaskCard';
-import { buildWifiTrigger } from '../support/fixtures';
+import { addTask, buildWifiTrigger, getAppState, HOME } from '../support/fixtures';
 import { getOpenDialogTitles, pressAndroidBack, pressButton, pressTab, typeText } from '../support/interactions';
 import { renderApp, setWindowSize } from '../support/renderApp';
 import {
@@ -62,6 +62,52 @@ test('a notification tap opens the task from another tab', async () => {
     await tapLatestNotification(device);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Upload results');
+});
+
+if (Platform.OS === 'android') {
+    test('Android back closes a sheet before the search, also after the list has changed', async () => {
+        await pressButton('Search tasks');
+        await openTask('Buy milk');
+        await openTriggerForm('Time');
+        await act(() => addTask(device, { title: 'Pay the rent' }));
+
+        await pressAndroidBack();
+
+        expect(getOpenDialogTitles()).toEqual([]);
+    });
+}
+
+describe('with a saved place in the draft', () => {
+    beforeEach(async () => {
+        await act(() => getAppState(device).addPlace({ name: 'Home', ...HOME }));
+        await openTask('Buy milk');
+        await openTriggerForm('Location');
+        await pressButton('Home');
+        await pressButton('Add trigger');
+        await pressTab('Places');
+        await pressButton('Home');
+    });
+
+    test('Save uses the new name of a renamed place', async () => {
+        await pressButton('Rename');
+        await typeText('Name', 'Flat');
+        await pressButton('Save');
+        await pressTab('Tasks');
+
+        await pressButton('Save');
+
+        expect(getTaskRow('Buy milk')).toHaveAccessibleName('Buy milk, Flat');
+    });
+
+    test('Save keeps a copy of a deleted place', async () => {
+        await pressButton('Delete');
+        await pressButton('Delete');
+        await pressTab('Tasks');
+
+        await pressButton('Save');
+
+        expect(getAppState(device).triggers.at(-1)).toMatchObject({ ...HOME, label: 'Home', savedPlaceId: null });
+    });
 });
 
 describe('with unsaved changes', () => {
