@@ -1,12 +1,14 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useActions, useServices, useStyles } from '../../hooks/appContext';
+import { useActions, useAppStore, useServices, useStyles } from '../../hooks/appContext';
 import TaskRow from './TaskRow';
 
 // Outside a drag the distance exceeds the scroll threshold, so that scrolling wins over the list's pan gesture.
 const SCROLL_ACTIVATION_DISTANCE = 20;
 const DRAG_ACTIVATION_DISTANCE = 1;
+// The list ignores touches until a dropped row settles, which takes over 500 ms with the default spring.
+const DRAG_SPRING_CONFIG = { stiffness: 500 };
 const ENTERING_ANIMATION = FadeIn.duration(200);
 const EXITING_ANIMATION = FadeOut.duration(150);
 
@@ -23,6 +25,14 @@ export default memo(function ReorderableTaskList({ tasks }) {
     const { haptics } = useServices();
     const { moveTask } = useActions();
     const [isDragging, setIsDragging] = useState(false);
+    const listRef = useRef(null);
+    const isNewTaskListed = useAppStore(({ editor }) => editor.isNew && editor.taskId === tasks[0].id);
+
+    useEffect(() => {
+        if (isNewTaskListed) {
+            listRef.current.scrollToOffset({ offset: 0, animated: false });
+        }
+    }, [isNewTaskListed]);
 
     function handleDragBegin() {
         setIsDragging(true);
@@ -36,10 +46,12 @@ export default memo(function ReorderableTaskList({ tasks }) {
 
     return (
         <DraggableFlatList
+            ref={listRef}
             data={tasks}
             keyExtractor={getTaskId}
             renderItem={renderItem}
             activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : SCROLL_ACTIVATION_DISTANCE}
+            animationConfig={DRAG_SPRING_CONFIG}
             itemEnteringAnimation={ENTERING_ANIMATION}
             itemExitingAnimation={EXITING_ANIMATION}
             windowSize={5}

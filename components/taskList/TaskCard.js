@@ -10,7 +10,7 @@ import TaskBadges from './TaskBadges';
 
 const LONG_PRESS_DELAY_MS = 300;
 
-export default function TaskCard({ task, isSelected, screenReaderActions, onToggle, onPress, onLongPress }) {
+export default function TaskCard({ task, isSelected, isDragged, screenReaderActions, onToggle, onPress, onLongPress }) {
     const { tw } = useStyles();
     const { t, isolateText } = useLocale();
     const [isPressed, setIsPressed] = useState(false);
@@ -33,6 +33,7 @@ export default function TaskCard({ task, isSelected, screenReaderActions, onTogg
             style={[
                 tw`flex-row overflow-hidden rounded-card ${isSelected ? 'bg-primaryMuted' : 'bg-surface'}`,
                 isPressed && tw`bg-surfaceMuted`,
+                isDragged && tw`bg-surfaceRaised`,
             ]}
         >
             {hasColor && (

@@ -48,8 +48,8 @@ export default function TaskListPane() {
                     onChange={list.setStatus}
                 />
                 <TaskListBanner />
+                {list.canClearCompleted && <ClearCompletedButton style={tw`-my-2 self-end px-1`} />}
             </View>
-            {list.canClearCompleted && <ClearCompletedButton style={tw`-my-1.5 me-2 self-end`} />}
             {list.rows.tasks.length > 0 ? (
                 <ReorderableTaskList key={list.rows.status} tasks={list.rows.tasks} />
             ) : (

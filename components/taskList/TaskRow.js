@@ -62,6 +62,7 @@ export default memo(function TaskRow({ task, isDragged, onDragStart }) {
             <TaskCard
                 task={task}
                 isSelected={isSelected}
+                isDragged={isDragged}
                 screenReaderActions={screenReaderActions}
                 onToggle={statusAction.onAction}
                 onPress={() => requestOpenEditor(task.id)}

@@ -35,10 +35,13 @@ export async function startDrag(locator, distancePx) {
 }
 
 export async function dragRowTo(sourceLocator, targetLocator) {
-    const source = await getCenter(sourceLocator);
-    const target = await getCenter(targetLocator);
-    await startDrag(sourceLocator, target.y - source.y);
-    await sourceLocator.page().mouse.up();
+    const page = sourceLocator.page();
+    await startDrag(sourceLocator, 0);
+    // Measured after the long press, because the library shifts a scrolled list when a drag starts.
+    const { x, y } = await getCenter(targetLocator);
+    await page.mouse.move(x, y, { steps: POINTER_STEP_COUNT });
+    await waitForAnimations(page);
+    await page.mouse.up();
 }
 
 // edge is the physical side, 'left' or 'right'.
