@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStyles } from '../hooks/appContext';
 import AppText from './AppText';
 import Button from './Button';
@@ -6,12 +7,13 @@ import Button from './Button';
 // The dialog is open while it is mounted. Each entry of buttons holds the props of a Button.
 export default function Dialog({ title, message, buttons, onShow, onClose, children }) {
     const { tw } = useStyles();
+    const isMotionReduced = useReducedMotion();
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType="fade"
+            animationType={isMotionReduced ? 'none' : 'fade'}
             supportedOrientations={['portrait', 'landscape']}
             aria-label={title}
             onShow={onShow}

@@ -17,6 +17,7 @@ export default function ListRow({
     value,
     endIcon,
     endIconColor = 'textMuted',
+    trailing = endIcon && <Icon name={endIcon} color={endIconColor} />,
     accessory,
     ...touchableProps
 }) {
@@ -42,7 +43,7 @@ export default function ListRow({
                     </AppText>
                 )}
             </View>
-            {endIcon && <Icon name={endIcon} color={endIconColor} />}
+            {trailing}
         </>
     );
 

@@ -25,7 +25,7 @@ export default function SegmentedControl({ accessibilityLabel, options, value, g
                         onPress={() => onChange(option)}
                     >
                         <View
-                            style={tw`grow justify-center rounded-[11px] px-1.5 py-1 ${isSelected ? 'card-shadow bg-surface' : ''}`}
+                            style={tw`grow justify-center rounded-[11px] px-1.5 py-1 ${isSelected ? 'card-shadow bg-surfaceRaised' : ''}`}
                         >
                             <AppText
                                 variant="label"

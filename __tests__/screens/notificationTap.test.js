@@ -33,7 +33,7 @@ test('a tap opens the task from a cold start', async () => {
     await renderApp({ device });
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
-    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Mark as done' })).toBeOnTheScreen();
 });
 
 test('a task opened from the list offers no snooze', async () => {
@@ -45,7 +45,7 @@ test('a task opened from the list offers no snooze', async () => {
 test('Done completes the task and returns to the list', async () => {
     await tapLatestNotification(device);
 
-    await pressButton('Done');
+    await pressButton('Mark as done');
 
     expect(screen.getByRole('heading', { name: 'All done' })).toBeOnTheScreen();
 });

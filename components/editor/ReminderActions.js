@@ -12,7 +12,7 @@ export default function ReminderActions({ onComplete, onSnooze }) {
     const now = useNow();
     return (
         <>
-            <Button icon="checkmark" label={t('taskList.done')} onPress={onComplete} />
+            <Button icon="checkmark" label={t('editor.markDone')} onPress={onComplete} />
             <Section title={t('snooze.title')}>
                 <View style={tw`flex-row flex-wrap gap-2`}>
                     {getUpcomingPresets(now).map((preset) => (

@@ -26,7 +26,6 @@ export default function TaskTextFields({ draft, isNew, getError, onChange }) {
                 value={draft.notes}
                 lengthLimit={MAX_NOTES_LENGTH}
                 error={getError('notes')}
-                style={tw`text-textMuted`}
                 onChangeText={(notes) => onChange({ notes })}
             />
             <SuggestionChips />

@@ -14,7 +14,7 @@ test('lists each outcome with its reason, newest first', async ({ page, app, sim
     await app.openSetting('history.title');
 
     await expect(page.getByText(/^Today/)).toHaveText([
-        'Today 10:05 · Silent: within the 10-minute limit',
+        'Today 10:05 · Silent: under 10 minutes since the last reminder',
         'Today 10:00 · Reminded',
     ]);
 });

@@ -43,7 +43,7 @@ test('the opened task can be snoozed until the evening', async ({ app, simulator
 test('the opened task can be completed', async ({ app, simulator }) => {
     await simulator.banners.getByText(TITLE).click();
 
-    await app.getButton('taskList.done').click();
+    await app.getButton('editor.markDone').click();
 
     await expect(app.getText('taskList.allDone.title')).toBeVisible();
 });

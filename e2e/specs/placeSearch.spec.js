@@ -52,3 +52,12 @@ test('Retry repeats a failed search', async ({ app, simulator }) => {
 
     await expect(getSectionRows(app, 'location.results').first()).toContainText('Heathrow');
 });
+
+test('a tap on the distance of a row chooses its place', async ({ page, app }) => {
+    await page
+        .getByText(/^\d+\sm$/)
+        .first()
+        .click();
+
+    await expect(app.getControl('slider', 'location.radius')).toBeVisible();
+});

@@ -66,6 +66,7 @@ export const EDITOR_STATES = [
             await simulator.loadSampleData();
             await simulator.callDevice('connectWifi', 'LabNet');
             await simulator.banners.getByText('Upload the lab results').click();
+            await app.getButton('trigger.add').waitFor();
             return app.getButton('snooze.oneHour');
         },
     },
