@@ -19,6 +19,11 @@ body > div:not([id], [style], :empty) {
     padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* The container of a sheet. A browser scrolls hidden overflow to reveal a focused input, which displaces the sheet. */
+div[style$='bottom: 0px; overflow: hidden;'] {
+    overflow: clip !important;
+}
+
 /* A TextInput on a phone has no focus outline, and a multiline one grows with its text. */
 :is(input, textarea)[dir] {
     outline: none;

@@ -16,6 +16,8 @@
     overflow-y: auto;
     background: var(--surface);
     box-shadow: 0 0 32px #0004;
+    font-family: Poppins-Regular, sans-serif;
+    accent-color: var(--primary);
 }
 
 .framed .panel {
@@ -23,6 +25,11 @@
     max-height: var(--screen-height);
     border-radius: 20px;
     box-shadow: none;
+}
+
+.panel :is(h2, h3, summary, button.primary, details p) {
+    font-family: Poppins-SemiBold, sans-serif;
+    font-weight: normal;
 }
 
 .panel h2 {
@@ -33,7 +40,6 @@
 .panel :is(h3, summary) {
     margin: 0;
     font-size: 13px;
-    font-weight: 600;
 }
 
 .panel section {
@@ -56,8 +62,8 @@
 .panel :is(header, summary) span {
     float: right;
     color: var(--text-muted);
+    font-family: Poppins-Regular, sans-serif;
     font-size: 12px;
-    font-weight: 400;
 }
 
 .panel :is(button, select, input[list]) {
@@ -81,7 +87,6 @@
 .panel button.primary {
     background: var(--primary);
     color: var(--on-primary);
-    font-weight: 600;
 }
 
 .panel summary {
@@ -94,7 +99,6 @@
 
 .panel details p {
     color: var(--primary);
-    font-weight: 600;
 }
 
 /* Narrower than the app's 16 px screen margin, so it covers no control. */
