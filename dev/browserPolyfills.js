@@ -4,5 +4,6 @@ import './polyfills/backHandler';
 import './polyfills/dimensions';
 import './polyfills/direction';
 import './polyfills/input';
+import './polyfills/measureLayout';
 import './polyfills/slider';
 import './polyfills/polyfills.css';

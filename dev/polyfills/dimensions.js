@@ -1,6 +1,5 @@
 import { Dimensions } from 'react-native';
 import { layoutStore, startLayoutUpdates } from '../simulator/layoutStore';
-import './measureLayout';
 
 // Reports the simulated screen instead of the browser window.
 const listeners = new Set();
