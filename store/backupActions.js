@@ -2,8 +2,8 @@ import { indexById, patchRecords } from '../helpers/records';
 import { sortTasks } from '../helpers/taskOrder';
 import { armTrigger } from '../helpers/triggerArming';
 import { parseBackup, serializeBackup } from './backupFormat';
-import { assertCollectionsFit } from './collections';
 import { selectNextSortIndex, selectTask } from './selectors';
+import { assertCollectionsFit } from './sizeLimit';
 
 function findIncomingRecords(localRecords, backupRecords) {
     const localRecordsById = indexById(localRecords);

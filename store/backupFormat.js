@@ -2,9 +2,10 @@ import countBy from 'lodash/countBy';
 import * as v from 'valibot';
 import { MAX_TRIGGERS_PER_TASK } from '../helpers/constants';
 import { indexById } from '../helpers/records';
-import { FORMAT_VERSION, getByteLength } from './collections';
+import { FORMAT_VERSION } from './collections';
 import { taskDraftSchema } from './draftSchemas';
 import { savedPlaceSchema, taskSchema, triggerSchema } from './recordSchemas';
+import { getByteLength } from './sizeLimit';
 import { ValidationError } from './ValidationError';
 
 const FORMAT_NAME = 'thereupon-backup';

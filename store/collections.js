@@ -8,12 +8,8 @@ import {
     taskSchema,
     triggerSchema,
 } from './recordSchemas';
-import { ValidationError } from './ValidationError';
 
 export const FORMAT_VERSION = 1;
-
-// Android cannot read back a value above about 2 MB. The margin is for state that events add later.
-const MAX_COLLECTION_BYTES = 1_800_000;
 
 const RECORD_SCHEMAS = {
     triggers: triggerSchema,
@@ -78,25 +74,4 @@ export function parseCollection(name, text) {
         return { status: 'valid', data: v.parse(OBJECT_SCHEMAS[name], envelope.data) };
     }
     return { status: 'corrupt', data: emptyCollection };
-}
-
-export function getByteLength(text) {
-    return new TextEncoder().encode(text).length;
-}
-
-// A change that shrinks a collection is accepted even above the limit.
-export function assertCollectionsFit(state, changedCollections) {
-    for (const [name, data] of Object.entries(changedCollections)) {
-        if (data === state[name]) {
-            continue;
-        }
-        const byteLength = getByteLength(serializeCollection(data));
-        if (byteLength > MAX_COLLECTION_BYTES && byteLength > getByteLength(serializeCollection(state[name]))) {
-            throw new ValidationError(
-                'storage',
-                'full',
-                `${name} must not exceed ${MAX_COLLECTION_BYTES} bytes, got ${byteLength}`,
-            );
-        }
-    }
 }

@@ -3,9 +3,9 @@ import uniq from 'lodash/uniq';
 import { normalizePhoneNumber } from '../helpers/phoneNumbers';
 import { getNextUpdatedAt, indexById, keepIfUnchanged, patchRecords } from '../helpers/records';
 import { isConditionChanged, mergeTriggerDraft } from '../helpers/triggerArming';
-import { assertCollectionsFit } from './collections';
 import { findPastTimeError, parseDraft, taskDraftSchema } from './draftSchemas';
 import { selectNextSortIndex, selectTask, selectTaskTriggers } from './selectors';
+import { assertCollectionsFit } from './sizeLimit';
 
 // True when one time was removed and another added, as in an edit. Only that cancels a snooze.
 function isTimeReplaced(previousTriggers, triggers) {

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 import union from 'lodash/union';
 import { indexById, removeRecords } from '../helpers/records';
@@ -11,6 +12,7 @@ import {
     parseCollection,
     serializeCollection,
 } from './collections';
+import { recordCollectionSize } from './sizeLimit';
 
 const NAMES_IN_EVERY_BACKUP = ['tasks', 'triggers'];
 
@@ -33,6 +35,11 @@ export function createPersistence({ storage, clock }, set, get) {
     const storedCollections = {};
     // The stored text for each name, until the load has succeeded or the text has been copied to a backup key.
     const textsToBackUp = new Map();
+
+    function markAsStored(name, data, text) {
+        storedCollections[name] = data;
+        recordCollectionSize(data, text);
+    }
 
     async function backUpTexts(names) {
         const timestamp = clock.getNow().toISOString();
@@ -66,8 +73,8 @@ export function createPersistence({ storage, clock }, set, get) {
             await backUpTexts(union(NAMES_IN_EVERY_BACKUP, corruptNames));
             repairs.runtimeState = { ...collections.runtimeState, hasRecoveryNotice: true };
         }
-        for (const name of COLLECTION_NAMES) {
-            storedCollections[name] = statuses[name] === 'valid' ? collections[name] : undefined;
+        for (const name of difference(COLLECTION_NAMES, corruptNames)) {
+            markAsStored(name, collections[name], textsToBackUp.get(name));
         }
         textsToBackUp.clear();
         return { ...collections, ...repairs, loadStatus: 'ready' };
@@ -79,8 +86,9 @@ export function createPersistence({ storage, clock }, set, get) {
 
     async function writeCollection(name, data) {
         if (data !== storedCollections[name]) {
-            await storage.setItem(getStorageKey(name), serializeCollection(data));
-            storedCollections[name] = data;
+            const text = serializeCollection(data);
+            await storage.setItem(getStorageKey(name), text);
+            markAsStored(name, data, text);
         }
     }
 

@@ -1,6 +1,6 @@
 import { getNextUpdatedAt, patchRecords, removeRecords } from '../helpers/records';
-import { assertCollectionsFit } from './collections';
 import { parseDraft, placeDraftSchema } from './draftSchemas';
+import { assertCollectionsFit } from './sizeLimit';
 
 export function createPlaceActions({ services: { clock, createId }, get, commit }) {
     function patchPlaceTriggers(placeId, changes) {
