@@ -39,7 +39,7 @@ function createTriggerSchema(type, stateEntries) {
     });
 }
 
-export const triggerSchema = v.variant('type', [
+const TRIGGER_SCHEMAS = [
     createTriggerSchema('time', {
         fireAt: datetime,
         startLocalDateTime: v.pipe(v.string(), v.isoDateTime(), v.includes('T')),
@@ -49,7 +49,14 @@ export const triggerSchema = v.variant('type', [
     createTriggerSchema('location', { insideNow: v.nullable(v.boolean()), unconfirmedExitAt: v.nullable(datetime) }),
     createTriggerSchema('contact', {}),
     createTriggerSchema('wifi', { connectedNow: v.nullable(v.boolean()), lastConnectionId: nullableString }),
-]);
+];
+
+// v.variant builds an issue for each option that it rejects, which slows a cold start. It only reports an unknown type.
+export const triggerSchema = v.lazy(
+    (record) =>
+        TRIGGER_SCHEMAS.find(({ entries }) => entries.type.literal === record?.type) ??
+        v.variant('type', TRIGGER_SCHEMAS),
+);
 
 export const savedPlaceSchema = v.object({
     id: v.string(),
