@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { I18nManager } from 'react-native';
 import { useStore } from 'zustand';
+import { canReloadWithoutLoss } from '../store/editorActions';
 
 // The direction is stored before the reload, so a reload that does not apply it cannot start a loop.
 async function applyLayoutDirection(isRightToLeft, store, localization) {
@@ -22,11 +23,16 @@ async function applyLayoutDirection(isRightToLeft, store, localization) {
 }
 
 export function useLayoutDirection({ services, store, locale: { isRightToLeft } }) {
-    const isLanguageKnown = useStore(store, (state) => state.loadStatus === 'ready');
+    const needsReload = I18nManager.isRTL !== isRightToLeft;
+    // With two panes, Settings is reachable while a draft is unsaved.
+    const canApplyDirection = useStore(
+        store,
+        (state) => state.loadStatus === 'ready' && (!needsReload || canReloadWithoutLoss(state)),
+    );
 
     useEffect(() => {
-        if (isLanguageKnown) {
+        if (canApplyDirection) {
             applyLayoutDirection(isRightToLeft, store, services.localization);
         }
-    }, [isLanguageKnown, isRightToLeft, store, services]);
+    }, [canApplyDirection, isRightToLeft, store, services]);
 }

@@ -1,8 +1,4 @@
-import { hasUnsavedChanges } from '../store/editorActions';
-
-function canReloadWithoutLoss({ saveError, editor }) {
-    return saveError === null && !hasUnsavedChanges(editor);
-}
+import { canReloadWithoutLoss } from '../store/editorActions';
 
 // iOS has already moved its repeating requests to the new time zone. Under the stale one, an occurrence that is
 // still upcoming could count as delivered, so time triggers are processed only after the reload.

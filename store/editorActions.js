@@ -21,6 +21,10 @@ export function hasUnsavedChanges({ isOpen, draft, initialDraft }) {
     return isOpen && !isEqual(draft, initialDraft);
 }
 
+export function canReloadWithoutLoss({ saveError, editor }) {
+    return saveError === null && !hasUnsavedChanges(editor);
+}
+
 // With two panes, a saved place can be renamed or deleted while a draft refers to it.
 function refreshSavedPlace(trigger, savedPlaces) {
     if (!trigger.savedPlaceId) {

@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import * as taskCardModule from '../../components/taskList/TaskCard';
+import ar from '../../locales/ar.json';
 import { addTask, buildWifiTrigger, getAppState, HOME } from '../support/fixtures';
-import { getOpenDialogTitles, pressAndroidBack, pressButton, pressTab, typeText } from '../support/interactions';
+import {
+    getOpenDialogTitles,
+    pressAndroidBack,
+    pressButton,
+    pressRadio,
+    pressTab,
+    typeText,
+} from '../support/interactions';
 import { renderApp, setWindowSize } from '../support/renderApp';
 import {
     getListedTitles,
@@ -167,4 +175,26 @@ describe('with unsaved changes', () => {
             expect(getOpenDialogTitles()).toEqual(['Discard changes?']);
         });
     }
+});
+
+describe('switching to Arabic with an unsaved draft', () => {
+    beforeEach(async () => {
+        await openTask('Buy milk');
+        await typeText('Title', 'Buy bread');
+        await pressTab('Settings');
+        await pressButton('Language');
+        await pressRadio('العربية');
+    });
+
+    test('does not reload', () => {
+        expect(device.getReloadCount()).toBe(0);
+    });
+
+    test('reloads once the draft is saved', async () => {
+        await pressTab(ar.tabs.tasks);
+
+        await pressButton(ar.common.save);
+
+        expect(device.getReloadCount()).toBe(1);
+    });
 });
