@@ -18,17 +18,16 @@ const groupTriggersByTaskId = memoizeOne((triggers) => {
     });
     return triggersByTaskId;
 });
-const groupActiveTriggersByType = memoizeOne((tasks, triggers) => {
+const filterTriggersOfActiveTasks = memoizeOne((tasks, triggers) => {
     const tasksById = indexTasks(tasks);
-    return groupBy(
-        triggers.filter(({ enabled, taskId }) => enabled && tasksById.get(taskId).status === 'active'),
+    return triggers.filter(({ taskId }) => tasksById.get(taskId).status === 'active');
+});
+const groupEnabledTriggersByType = memoizeOne((triggers) =>
+    groupBy(
+        triggers.filter(({ enabled }) => enabled),
         'type',
-    );
-});
-const filterTriggersOfActiveTasks = memoizeOne((tasks, triggers, type) => {
-    const tasksById = indexTasks(tasks);
-    return triggers.filter((trigger) => trigger.type === type && tasksById.get(trigger.taskId).status === 'active');
-});
+    ),
+);
 const filterBlockedTriggers = memoizeOne((triggers) =>
     triggers.filter(({ unavailableReason }) => isFixable(unavailableReason)),
 );
@@ -56,12 +55,12 @@ export function selectTaskTriggers(state, taskId) {
 
 // A trigger is active when it is not paused and its task is not completed.
 export function selectActiveTriggers(state, type) {
-    return groupActiveTriggersByType(state.tasks, state.triggers)[type] ?? NO_RECORDS;
+    return groupEnabledTriggersByType(filterTriggersOfActiveTasks(state.tasks, state.triggers))[type] ?? NO_RECORDS;
 }
 
 // Includes the paused triggers.
 export function selectTriggersOfActiveTasks(state, type) {
-    return filterTriggersOfActiveTasks(state.tasks, state.triggers, type);
+    return filterTriggersOfActiveTasks(state.tasks, state.triggers).filter((trigger) => trigger.type === type);
 }
 
 export function selectBlockedTriggers(state) {
