@@ -6,6 +6,11 @@ export function formatCoordinates({ lat, lng }) {
     return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 }
 
+// A dropped pin has no address.
+export function formatAddress(place) {
+    return place.address || formatCoordinates(place);
+}
+
 // The untranslated name of the place, person or network. A time trigger has none.
 export function getSubjectName(trigger) {
     switch (trigger.type) {

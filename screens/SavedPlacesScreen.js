@@ -5,7 +5,7 @@ import ListRow from '../components/ListRow';
 import SavedPlaceMenu from '../components/location/SavedPlaceMenu';
 import ScreenFrame from '../components/ScreenFrame';
 import TabHeader from '../components/TabHeader';
-import { formatCoordinates, joinDetails } from '../helpers/labels';
+import { formatAddress, joinDetails } from '../helpers/labels';
 import { useLocale, useStyles } from '../hooks/appContext';
 import { useSavedPlaces } from '../hooks/useSavedPlaces';
 
@@ -16,7 +16,7 @@ export default function SavedPlacesScreen({ navigation }) {
 
     function renderRow(place) {
         const subtitle = joinDetails([
-            isolateText(place.address || formatCoordinates(place)),
+            isolateText(formatAddress(place)),
             place.taskCount > 0 && t('places.taskCount', { count: place.taskCount }),
         ]);
         return (

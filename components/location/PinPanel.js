@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { DIRECTIONS } from '../../helpers/constants';
 import { getDistanceM } from '../../helpers/distance';
-import { formatCoordinates, joinDetails } from '../../helpers/labels';
+import { formatAddress, joinDetails } from '../../helpers/labels';
 import { useLocale } from '../../hooks/appContext';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -26,7 +26,7 @@ export default function PinPanel({ picker, isPlaceOnly, onPlaceSaved, onLayout }
     const distanceM = user.position ? getDistanceM(user.position, place) : 0;
     const title = place.name ? isolateText(place.name) : t('location.droppedPin');
     const subtitle = joinDetails([
-        isolateText(place.address || formatCoordinates(place)),
+        isolateText(formatAddress(place)),
         distanceM >= MIN_SHOWN_DISTANCE_M && t('distance.away', { distance: formatDistance(distanceM) }),
     ]);
     const saveProps = { icon: 'bookmark-outline', label: t('location.savePlace'), onPress: () => setIsNaming(true) };

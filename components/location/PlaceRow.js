@@ -1,5 +1,5 @@
 import { getDistanceM } from '../../helpers/distance';
-import { formatCoordinates } from '../../helpers/labels';
+import { formatAddress } from '../../helpers/labels';
 import { useLocale } from '../../hooks/appContext';
 import AppText from '../AppText';
 import ListRow from '../ListRow';
@@ -13,7 +13,7 @@ export default function PlaceRow({ place, origin, onSelect }) {
             icon={place.id ? 'bookmark' : 'location'}
             tint="location"
             title={isolateText(place.name)}
-            subtitle={isolateText(place.address || formatCoordinates(place))}
+            subtitle={isolateText(formatAddress(place))}
             trailing={
                 <AppText variant="caption" color="textMuted">
                     {distance}
